@@ -1,0 +1,4 @@
+verifyDepsBeforeRun: install
+nodeLinker: hoisted
+ignoredBuiltDependencies:
+  - esbuild
