@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { HomeScreen } from "@/screens/Home/HomeScreen";
+import type { Routes } from "./routes";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function AppStack(): ReactElement {
+  return (
+    // Screens fade, since the picture lies above them and could not slide along.
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: "fade" }}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+    </Stack.Navigator>
+  );
+}
