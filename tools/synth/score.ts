@@ -1,0 +1,38 @@
+import type { Dice } from "./dice";
+
+/** `start` and `length` are in beats, `pitch` is a MIDI note, and `force` scales the amplitude. */
+export type Note = {
+  start: number;
+  length: number;
+  pitch: number;
+  force: number;
+};
+
+export type Take = { hz: number; seconds: number; rate: number; dice: Dice };
+
+/** Sounds one note. The mixer evens out the loudness. */
+export type Voice = (take: Take) => Float32Array;
+
+export type Track = {
+  voice: Voice;
+  notes: Note[];
+  /** Decibels against the kick drum. */
+  level: number;
+  /** From -1, left, to 1, right. */
+  pan?: number;
+  /** Shares sent to the reverb and to a dotted-eighth echo. */
+  reverb?: number;
+  echo?: number;
+  /** How far the track dips on each beat, from 0 to 1. */
+  pump?: number;
+  /** Seconds by which the player may miss a note. A loose player never repeats a sound exactly. */
+  looseness?: number;
+};
+
+export type Score = {
+  tracks: Track[];
+  /** The time in seconds of a position in beats. */
+  timeAt: (beat: number) => number;
+  seconds: number;
+  reverbSeconds: number;
+};
