@@ -1,18 +1,24 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
+import { StageSurface } from "./components/Stage/StageSurface";
 import { AppStack } from "./navigation/AppStack";
+import { launch } from "./store/launch";
 import { APP_FONTS } from "./theme/appFonts";
 import { colours } from "./theme/colours";
 import { navigationTheme, paperTheme } from "./theme/theme";
 
+const launching = launch();
+
 export function App(): ReactElement | null {
   const [hasFonts, fontError] = useFonts(APP_FONTS);
-  if (!hasFonts && !fontError) return null;
+  const [isLaunched, setLaunched] = useState(false);
+  useEffect(() => void launching.finally(() => setLaunched(true)), []);
+  if (!isLaunched || !(hasFonts || fontError)) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
@@ -22,6 +28,7 @@ export function App(): ReactElement | null {
       >
         <PaperProvider theme={paperTheme}>
           <AppStack />
+          <StageSurface />
         </PaperProvider>
       </NavigationContainer>
     </GestureHandlerRootView>

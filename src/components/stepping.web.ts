@@ -1,0 +1,22 @@
+import type { KeyboardEvent } from "react";
+
+const STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  PageDown: -10,
+  PageUp: 10,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+export const stepping = (onStep: (steps: number) => void): object => ({
+  tabIndex: 0,
+  onKeyDown: (event: KeyboardEvent) => {
+    const steps = STEPS[event.key];
+    if (!steps) return;
+    event.preventDefault();
+    onStep(steps);
+  },
+});

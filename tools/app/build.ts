@@ -1,0 +1,4 @@
+import { buildApp } from "./buildApp";
+
+buildApp();
+console.log("The app is in dist/.");
