@@ -1,0 +1,66 @@
+import { LRUCache } from "lru-cache";
+import { EncodedPacketSink, type InputVideoTrack } from "mediabunny";
+import { Fault } from "@/mix/fault";
+import { MAX_CLIP_BYTES } from "@/mix/limits";
+import type { FileId } from "../protocol";
+import {
+  canDecode,
+  codecOf,
+  isProtected,
+  openContainer,
+} from "./container";
+import { blame, copyProtected, refuseBySize, unsupported } from "./faults";
+
+export interface Clip {
+  track: InputVideoTrack;
+  /** The track's packets, which go by its own timestamps. */
+  packets: EncodedPacketSink;
+  /** The track's timestamp of source second 0: its first visible frame. */
+  originSec: number;
+}
+
+const clips = new LRUCache<FileId, Promise<Clip>>({ max: 24 });
+
+/** Reads a clip's index, and opens no decoder. */
+export function openClip(file: FileId): Promise<Clip> {
+  let clip = clips.get(file);
+  if (!clip) {
+    clip = readIndex(file).catch((error: unknown) => {
+      forgetClip(file);
+      throw blame("clip", error);
+    });
+    clips.set(file, clip);
+  }
+  return clip;
+}
+
+export function forgetClip(file: FileId): void {
+  clips.delete(file);
+}
+
+async function readIndex(file: FileId): Promise<Clip> {
+  await refuseBySize("clip", file, MAX_CLIP_BYTES);
+  const input = openContainer(file);
+  if (!(await input.canRead()))
+    throw new Fault(
+      "unsupported",
+      "This file is not a video or a photo in a known format.",
+    );
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) {
+    if (!(await input.getPrimaryAudioTrack())) throw new Error("No tracks");
+    throw new Fault("damaged", "This file has sound but no picture.");
+  }
+  if (await isProtected(track)) throw copyProtected("clip");
+  if (!(await canDecode(track))) throw unsupported("clip", await codecOf(track));
+  return {
+    track,
+    packets: new EncodedPacketSink(track),
+    // An edit list hides the frames before zero.
+    originSec: Math.max(0, await track.getFirstTimestamp()),
+  };
+}
+
+/** The track's timestamp for a source second, safe from rounding down. */
+export const timestampOf = (clip: Clip, sourceSec: number): number =>
+  clip.originSec + Math.max(0, sourceSec) + 0.001;

@@ -1,0 +1,59 @@
+import { chromium, type Page } from "playwright-core";
+import type { BrowserHost, PageRequest } from "./browserHost";
+import { findChromium } from "./findChromium";
+
+export const CHROMIUM_FLAGS = [
+  "--enable-unsafe-swiftshader",
+  // What the phones' WebView gets from mediaPlaybackRequiresUserAction.
+  "--autoplay-policy=no-user-gesture-required",
+];
+
+export const chromiumHost: BrowserHost = async (request) => {
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: CHROMIUM_FLAGS,
+    handleSIGINT: false,
+    handleSIGTERM: false,
+  });
+  try {
+    await hostInPage(await browser.newPage(), request);
+  } catch (error) {
+    await browser.close();
+    throw error;
+  }
+  return { close: () => browser.close() };
+};
+
+/** Makes a browser tab behave as a phone's WebView, and loads the engine. */
+export async function hostInPage(
+  page: Page,
+  { url, viewport, attach, onLost }: PageRequest,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Runtime.enable");
+  await session.send("Runtime.addBinding", { name: "sendToHost" });
+  await page.addInitScript(
+    "window.ReactNativeWebView = { postMessage: (text) => sendToHost(text) }",
+  );
+  await page.setViewportSize(viewport);
+  let inPage = 0;
+  session.on("Runtime.executionContextCreated", ({ context }) => {
+    if (context.auxData?.isDefault) inPage = context.id;
+  });
+  attach({
+    isText: true,
+    send: (message) =>
+      void session
+        .send("Runtime.callFunctionOn", {
+          executionContextId: inPage,
+          functionDeclaration:
+            "(data) => void dispatchEvent(new MessageEvent('message', { data }))",
+          arguments: [{ value: message }],
+        })
+        .catch(() => {}),
+    listen: (receive) =>
+      session.on("Runtime.bindingCalled", ({ payload }) => receive(payload)),
+  });
+  page.on("crash", onLost).on("close", onLost);
+  await page.goto(url);
+}

@@ -1,0 +1,32 @@
+import { pathToFileURL } from "node:url";
+import type { Size } from "@/mix/geometry";
+import { EngineClient } from "@/services/engine/engineClient";
+import type { FileService } from "@/services/files/types";
+import { buildPage } from "../page/buildPage";
+import type { BrowserHost, HostedPage } from "./browserHost";
+import { diskFiles } from "./diskFiles";
+
+export interface RunningEngine extends HostedPage {
+  client: EngineClient;
+}
+
+interface Options {
+  /** The room that the preview has. */
+  viewport?: Size;
+  files?: Pick<FileService, "size" | "read">;
+}
+
+/** The real engine page in a headless browser. Grant it files by their paths. */
+export async function startEngine(
+  host: BrowserHost,
+  { viewport = { width: 640, height: 640 }, files = diskFiles }: Options = {},
+): Promise<RunningEngine> {
+  const client = new EngineClient(files);
+  const { close } = await host({
+    url: pathToFileURL(await buildPage()).href,
+    viewport,
+    attach: (wire) => client.attach(wire),
+    onLost: () => client.pageLost(),
+  });
+  return { client, close };
+}
