@@ -29,7 +29,7 @@ export interface DeviceReport {
   showsHdr: boolean;
 }
 
-/** A label's unturned size, in fractions of the frame's width and height. */
+/** A label's unturned size at scale 1, in shorter sides of the frame. */
 export interface LabelBounds {
   id: string;
   width: number;

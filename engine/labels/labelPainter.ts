@@ -1,0 +1,90 @@
+import type { Size } from "@/mix/geometry";
+import { isBlank } from "@/mix/labels/text";
+import { poseAt, restingPose, type Pose } from "@/mix/labels/timing";
+import { contentFrames, type Scene } from "@/mix/scene";
+import type { Label } from "@/mix/schema/label";
+import type { Sprite } from "../compositor/types";
+import type { LabelBounds } from "../protocol";
+import { loadFaces } from "./faces";
+import { layOut, type Layout } from "./layout";
+import { paint, type Bitmap } from "./paint";
+
+/** A label with what has been worked out for it so far. */
+interface Entry {
+  label: Label;
+  layout: Layout;
+  painted?: { sidePx: number; bitmap: Bitmap };
+}
+
+const SHAPE = ["text", "isEmoji", "fontId", "align"] as const;
+const PAINT = [...SHAPE, "colour", "finish", "scale"] as const;
+
+/** Moving, turning and animating a label keep its layout and its bitmap. */
+function renew(label: Label, old: Entry | undefined): Entry {
+  const keeps = (fields: readonly (keyof Label)[]): boolean =>
+    fields.every((field) => old?.label[field] === label[field]);
+  if (!old || !keeps(SHAPE)) return { label, layout: layOut(label) };
+  return keeps(PAINT) ? { ...old, label } : { label, layout: old.layout };
+}
+
+/** Puts an edge on a whole pixel, where an upright label is not resampled. */
+const onPixel = (centre: number, length: number, frame: number): number =>
+  (Math.round(centre * frame - length / 2) + length / 2) / frame;
+
+function spriteOf(entry: Entry, pose: Pose, frame: Size): Sprite {
+  const { label, layout } = entry;
+  const sidePx = Math.min(frame.width, frame.height);
+  if (entry.painted?.sidePx !== sidePx)
+    entry.painted = { sidePx, bitmap: paint(label, layout, sidePx) };
+  const { image, size } = entry.painted.bitmap;
+  return {
+    image,
+    x: onPixel(pose.x, size.width, frame.width),
+    y: onPixel(pose.y, size.height, frame.height),
+    width: (size.width * pose.growth) / frame.width,
+    height: (size.height * pose.growth) / frame.height,
+    rotation: label.rotation,
+    opacity: pose.opacity,
+  };
+}
+
+/** Turns labels into the sprites that the compositor lays over a frame. */
+export class LabelPainter {
+  private entries: Entry[] = [];
+  private queue: Promise<unknown> = Promise.resolve();
+
+  /** Loads fonts and lays out. Calls take effect in the order they are made. */
+  prepare(labels: Label[]): Promise<LabelBounds[]> {
+    const prepared = this.queue.then(() => this.adopt(labels));
+    this.queue = prepared.catch(() => {});
+    return prepared;
+  }
+
+  /** From back to front. The held label is at rest whatever its animation. */
+  sprites(
+    scene: Scene,
+    frame: number,
+    size: Size,
+    heldId: string | null,
+  ): Sprite[] {
+    if (frame >= contentFrames(scene.cuts)) return [];
+    return this.entries.flatMap((entry) => {
+      const { label } = entry;
+      const pose =
+        label.id === heldId ? restingPose(label) : poseAt(label, scene, frame);
+      return pose?.opacity ? [spriteOf(entry, pose, size)] : [];
+    });
+  }
+
+  private async adopt(all: Label[]): Promise<LabelBounds[]> {
+    const labels = all.filter((label) => !isBlank(label.text));
+    await loadFaces(labels);
+    const old = new Map(this.entries.map((entry) => [entry.label.id, entry]));
+    this.entries = labels.map((label) => renew(label, old.get(label.id)));
+    return this.entries.map(({ label, layout }) => ({
+      id: label.id,
+      width: layout.width * layout.unit,
+      height: layout.height * layout.unit,
+    }));
+  }
+}

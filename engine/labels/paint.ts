@@ -1,0 +1,99 @@
+import type { Size } from "@/mix/geometry";
+import { inksOf } from "@/mix/labels/inks";
+import type { Label } from "@/mix/schema/label";
+import { fillBacking } from "./backing";
+import { EM, setType, type Layout, type Pen } from "./layout";
+
+/** The largest canvas and texture that every phone takes. */
+const MAX_SIDE_PX = 4096;
+
+const OUTLINE_WIDTH = 0.17 * EM;
+
+/** `alpha` is two hex digits. A close shadow keeps white readable on white. */
+const SHADOWS = {
+  text: [
+    { blur: 0.26 * EM, drop: 0.04 * EM, alpha: "99" },
+    { blur: 0.07 * EM, drop: 0.015 * EM, alpha: "cc" },
+  ],
+  emoji: [{ blur: 0.1 * EM, drop: 0.02 * EM, alpha: "59" }],
+};
+
+/** Room for the widest shadow to fade out, and so for an outline too. */
+const MARGIN = 0.46 * EM;
+
+export interface Bitmap {
+  image: OffscreenCanvas;
+  /** What it covers in the frame, in pixels. */
+  size: Size;
+}
+
+function write(
+  pen: Pen,
+  { lines }: Layout,
+  how: "fillText" | "strokeText",
+): void {
+  for (const { text, direction, left, baseline } of lines) {
+    pen.direction = direction;
+    pen[how](text, left, baseline);
+  }
+}
+
+/** Shadows ignore the pen's transform, so they are scaled here. */
+function castShadows(
+  pen: Pen,
+  label: Label,
+  layout: Layout,
+  ink: string,
+): void {
+  const zoom = pen.getTransform().a;
+  const aside = pen.canvas.width;
+  pen.save();
+  // Only the shadow lands on the canvas: repeated letters would thicken.
+  pen.translate(-aside / zoom, 0);
+  pen.shadowOffsetX = aside;
+  for (const { blur, drop, alpha } of SHADOWS[
+    label.isEmoji ? "emoji" : "text"
+  ]) {
+    pen.shadowColor = ink + alpha;
+    pen.shadowBlur = blur * zoom;
+    pen.shadowOffsetY = drop * zoom;
+    write(pen, layout, "fillText");
+  }
+  pen.restore();
+}
+
+function draw(pen: Pen, label: Label, layout: Layout): void {
+  const style = label.isEmoji
+    ? ({ colour: "#ffffff", finish: "shadow" } as const)
+    : label;
+  const { letters, around } = inksOf(style);
+  setType(pen, label);
+  pen.fillStyle = pen.strokeStyle = around;
+  pen.lineWidth = OUTLINE_WIDTH;
+  pen.lineJoin = "round";
+  if (style.finish === "shadow") castShadows(pen, label, layout, around);
+  if (style.finish === "outline") write(pen, layout, "strokeText");
+  if (style.finish === "backing") fillBacking(pen, layout);
+  pen.fillStyle = letters;
+  write(pen, layout, "fillText");
+}
+
+/** Draws a label pixel for pixel, for a frame with that shorter side. */
+export function paint(label: Label, layout: Layout, sidePx: number): Bitmap {
+  const bleed = 2 * (MARGIN + layout.overhang);
+  const [width, height] = [layout.width + bleed, layout.height + bleed];
+  const wanted = layout.unit * label.scale * sidePx;
+  const zoom = Math.min(wanted, (MAX_SIDE_PX - 1) / Math.max(width, height));
+  const image = new OffscreenCanvas(
+    Math.ceil(width * zoom),
+    Math.ceil(height * zoom),
+  );
+  const pen = image.getContext("2d")!;
+  pen.setTransform(zoom, 0, 0, zoom, image.width / 2, image.height / 2);
+  draw(pen, label, layout);
+  const stretch = wanted / zoom;
+  return {
+    image,
+    size: { width: image.width * stretch, height: image.height * stretch },
+  };
+}
