@@ -1,6 +1,26 @@
-/** What the engine has seen of one clip or photo. Times are source seconds. */
+/** One look at a clip, or the only look at a photo. */
+export interface Moment {
+  /** Source seconds. */
+  t: number;
+  /** From 0 (black, blurred or shaken) to 1. */
+  quality: number;
+  /** From 0 (still) to 1. */
+  liveliness: number;
+  /** Where the subject is in the upright picture, from 0 to 1. */
+  x: number;
+  y: number;
+  /** How far `x` and `y` can be trusted, from 0 to 1. */
+  certainty: number;
+  /** The footage has a cut of its own since the moment before. */
+  opensShot: boolean;
+}
+
+/** What the engine has seen of one clip or photo. */
 export interface Survey {
-  moments: { t: number; quality: number; liveliness: number }[];
+  /** In order of time. Long clips have gaps, where nothing was looked at. */
+  moments: Moment[];
+  /** Why the item cannot be used. */
+  problem?: string;
 }
 
 /** By media item id. An item without a survey is cut blind. */

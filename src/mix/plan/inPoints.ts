@@ -1,0 +1,141 @@
+import type { MediaItem } from "../schema/media";
+import type { Surveys } from "../schema/survey";
+import { bestOf } from "./lists";
+import { Reel } from "./reel";
+import { shotSec, type Shot } from "./shots";
+
+/** A smaller jump within one clip looks like a glitch, or like no cut at all. */
+export const VISIBLE_JUMP_SEC = 0.3;
+const HIDDEN_JUMP_COST = 0.35;
+/** Enough chance that Shuffle finds new moments, too little to pick bad ones. */
+const CHANCE = 0.08;
+const MOST_CANDIDATES = 60;
+/** A run passes over stretches that are this much worse than its best. */
+const RUN_TOLERANCE = 0.25;
+
+/** Where each shot starts in its clip, in seconds. */
+export type InPoints = Map<Shot, number>;
+
+interface Choice {
+  surveys: Surveys;
+  isStrict: boolean;
+  random: () => number;
+  /** Shots that keep their place. */
+  settled?: InPoints;
+}
+
+export function chooseInPoints(shots: Shot[], choice: Choice): InPoints {
+  const inPoints: InPoints = new Map(choice.settled);
+  const byItem = new Map<MediaItem, number[]>();
+  shots.forEach(({ item }, index) => {
+    if (item.kind === "photo") inPoints.set(shots[index]!, 0);
+    else byItem.set(item, [...(byItem.get(item) ?? []), index]);
+  });
+  for (const [item, indices] of byItem) {
+    const reel = new Reel(item, choice.surveys[item.id]);
+    if (choice.isStrict)
+      placeRun(
+        reel,
+        indices.map((index) => shots[index]!),
+        inPoints,
+      );
+    else placeFreely(reel, shots, indices, inPoints, choice.random);
+  }
+  return inPoints;
+}
+
+/** The shots with the most drive choose first, so drops get the liveliest. */
+function placeFreely(
+  reel: Reel,
+  shots: Shot[],
+  indices: number[],
+  inPoints: InPoints,
+  random: () => number,
+): void {
+  const urgency = (index: number): number =>
+    inPoints.has(shots[index]!) ? 2 : shots[index]!.drive;
+  const placed = (shot?: Shot): number =>
+    (shot?.item === reel.item ? inPoints.get(shot) : undefined) ?? NaN;
+  for (const index of [...indices].sort((a, b) => urgency(b) - urgency(a))) {
+    const [before, shot, after] = [
+      shots[index - 1],
+      shots[index]!,
+      shots[index + 1],
+    ];
+    const length = shotSec(shot);
+    const seamless = [
+      before ? placed(before) + shotSec(before) : NaN,
+      placed(before),
+      placed(after) - length,
+      placed(after),
+    ];
+    const score = (start: number): number =>
+      reel.worth(start, length, shot.drive) +
+      CHANCE * random() -
+      (seamless.some((time) => Math.abs(start - time) < VISIBLE_JUMP_SEC)
+        ? HIDDEN_JUMP_COST
+        : 0);
+    const inSec =
+      inPoints.get(shot) ?? bestOf(candidates(reel, length, random), score);
+    inPoints.set(shot, inSec);
+    reel.use(inSec, length);
+  }
+}
+
+function candidates(
+  reel: Reel,
+  length: number,
+  random: () => number,
+): number[] {
+  const last = reel.lastStart(length);
+  const starts = [...reel.times.filter((time) => time < last), last];
+  if (starts.length <= MOST_CANDIDATES) return starts;
+  const stride = starts.length / MOST_CANDIDATES;
+  return Array.from(
+    { length: MOST_CANDIDATES },
+    (_, i) => starts[Math.floor((i + random()) * stride)]!,
+  );
+}
+
+/** Moves forward through the clip's good stretches, one part for each shot. */
+function placeRun(reel: Reel, run: Shot[], inPoints: InPoints): void {
+  const starts = goodStarts(reel, run);
+  const needs = run.map((shot) => shotSec(shot) + VISIBLE_JUMP_SEC);
+  const totalNeed = needs.reduce((sum, need) => sum + need);
+  // The last shot needs no room after its start, unless there is plenty.
+  const hasRoom = starts.at(-1)! - starts[0]! >= totalNeed;
+  const spread = hasRoom ? totalNeed : totalNeed - needs.at(-1)!;
+  const indexAt = (need: number): number =>
+    Math.round(Math.min(1, need / spread) * (starts.length - 1));
+  let passed = 0;
+  run.forEach((shot, index) => {
+    const need = needs[index]!;
+    const part =
+      run.length === 1
+        ? starts
+        : starts.slice(indexAt(passed), indexAt(passed + need) + 1);
+    const options = part.filter(
+      (start, i) => i === 0 || run.length === 1 || start + need <= part.at(-1)!,
+    );
+    const worth = (start: number): number =>
+      reel.worth(start, shotSec(shot), shot.drive);
+    inPoints.set(shot, bestOf(options, worth));
+    passed += need;
+  });
+}
+
+/** Rising starts that suit the run's longest shot; several for each shot. */
+function goodStarts(reel: Reel, run: Shot[]): number[] {
+  const longest = Math.max(...run.map(shotSec));
+  const last = reel.lastStart(longest);
+  const even = Array.from(
+    { length: 8 * run.length + 1 },
+    (_, i) => (i * last) / (8 * run.length),
+  );
+  const starts = [...even, ...reel.times.filter((time) => time < last)].sort(
+    (a, b) => a - b,
+  );
+  const qualities = starts.map((start) => reel.quality(start, longest));
+  const best = qualities.reduce((a, b) => Math.max(a, b));
+  return starts.filter((_, i) => qualities[i]! >= best - RUN_TOLERANCE);
+}

@@ -1,0 +1,113 @@
+import { clamp } from "../math";
+import type { MediaItem } from "../schema/media";
+import type { Moment, Survey } from "../schema/survey";
+import { firstFrom } from "./lists";
+
+/** What each flaw costs, where a flawless stretch is worth 1. */
+const COST = { ownCut: 0.7, fumble: 0.3, unseen: 0.35, reuse: 0.4 };
+const LIVELINESS_WORTH = 0.35;
+/** A transition shows this much on either side of a shot, in seconds. */
+const HANDLE_SEC = 0.2;
+/** People start and stop a recording with a wobble of about this length. */
+const FUMBLE_SEC = 0.7;
+/** Each moment speaks for this much of what follows it. */
+const SEEN_SEC = 0.5;
+const BLIND_STEP_SEC = 0.2;
+const MOST_BLIND_MOMENTS = 300;
+
+/** One clip's footage: what each stretch is worth, and what has been used. */
+export class Reel {
+  /** The source seconds of the moments. */
+  readonly times: number[];
+  private readonly moments: Moment[];
+  private readonly uses: number[];
+
+  constructor(
+    readonly item: MediaItem,
+    survey: Survey | undefined,
+  ) {
+    this.moments = survey?.moments.length ? survey.moments : blindMoments(item);
+    this.times = this.moments.map(({ t }) => t);
+    this.uses = this.times.map(() => 0);
+  }
+
+  /** The latest start of a stretch of this length. */
+  lastStart(lengthSec: number): number {
+    return Math.max(0, this.item.durationSec - lengthSec);
+  }
+
+  /** How well the stretch would look, whatever the music. */
+  quality(inSec: number, lengthSec: number): number {
+    const [from, to] = this.span(inSec, lengthSec);
+    let [sum, worst] = [0, 1];
+    for (let i = from; i < to; i++) {
+      sum += this.moments[i]!.quality;
+      worst = Math.min(worst, this.moments[i]!.quality);
+    }
+    // What lies between two moments may be as bad as the worse of them.
+    const next = this.moments[to];
+    if (next && next.t - this.times[to - 1]! < SEEN_SEC)
+      worst = Math.min(worst, next.quality);
+    const unseenSec = inSec + lengthSec - this.times[to - 1]! - SEEN_SEC;
+    return (
+      (sum / (to - from) + worst) / 2 -
+      COST.unseen * clamp((2 * unseenSec) / lengthSec, 0, 1) -
+      COST.fumble * this.fumble(inSec, lengthSec) -
+      (this.holdsOwnCut(inSec, lengthSec) ? COST.ownCut : 0)
+    );
+  }
+
+  /** Its quality, its fit to the music's drive, and its freshness. */
+  worth(inSec: number, lengthSec: number, drive: number): number {
+    const [from, to] = this.span(inSec, lengthSec);
+    let sum = 0;
+    for (let i = from; i < to; i++) {
+      const uses = this.uses[i]!;
+      sum += LIVELINESS_WORTH * drive * this.moments[i]!.liveliness;
+      // Bounded, so that good footage is repeated before bad footage is shown.
+      sum -= (COST.reuse * uses) / (uses + 0.4);
+    }
+    return this.quality(inSec, lengthSec) + sum / (to - from);
+  }
+
+  use(inSec: number, lengthSec: number): void {
+    const [from, to] = this.span(inSec, lengthSec);
+    for (let i = from; i < to; i++) this.uses[i]!++;
+  }
+
+  /** The indices of at least one moment; the second is not included. */
+  private span(inSec: number, lengthSec: number): [number, number] {
+    const from = Math.max(0, firstFrom(this.times, inSec + 1e-6) - 1);
+    return [from, Math.max(from + 1, firstFrom(this.times, inSec + lengthSec))];
+  }
+
+  private holdsOwnCut(inSec: number, lengthSec: number): boolean {
+    const [from, to] = this.span(
+      inSec - HANDLE_SEC,
+      lengthSec + 2 * HANDLE_SEC,
+    );
+    for (let i = from + 1; i <= to; i++)
+      if (this.moments[i]?.opensShot) return true;
+    return false;
+  }
+
+  /** From 0 to 1 at the very start or end of the clip. */
+  private fumble(inSec: number, lengthSec: number): number {
+    const { durationSec } = this.item;
+    const margin = Math.min(inSec, durationSec - inSec - lengthSec);
+    return 1 - clamp(margin / Math.min(FUMBLE_SEC, durationSec / 8), 0, 1) || 0;
+  }
+}
+
+function blindMoments({ durationSec }: MediaItem): Moment[] {
+  const step = Math.max(BLIND_STEP_SEC, durationSec / MOST_BLIND_MOMENTS);
+  return Array.from({ length: Math.ceil(durationSec / step) || 1 }, (_, i) => ({
+    t: i * step,
+    quality: 1,
+    liveliness: 0,
+    x: 0.5,
+    y: 0.5,
+    certainty: 0,
+    opensShot: false,
+  }));
+}
