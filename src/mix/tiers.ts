@@ -37,3 +37,7 @@ export const TIERS: Record<Tier, TierRules> = {
   standard: STANDARD,
   pro: { ...STANDARD, name: "Pro", hasProTools: true },
 };
+
+/** Whether `tier` has everything that `other` has. */
+export const includesTier = (tier: Tier, other: Tier): boolean =>
+  TIER_IDS.indexOf(tier) >= TIER_IDS.indexOf(other);

@@ -1,12 +1,22 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import type { Tier } from "@/mix/tiers";
+import { persist } from "zustand/middleware";
+import { TIER_IDS, type Tier } from "@/mix/tiers";
 import type { Entitlement } from "@/services/billing/types";
+import { storedAs } from "./stored";
 
 interface EntitlementState {
+  /** The last one that the store verified. */
   entitlement: Entitlement;
 }
+
+const stateSchema = z.object({
+  entitlement: z.object({
+    tier: z.enum(TIER_IDS),
+    productId: z.string().nullable(),
+    verifiedAt: z.iso.datetime(),
+  }),
+});
 
 export const useEntitlementStore = create<EntitlementState>()(
   persist(
@@ -17,11 +27,7 @@ export const useEntitlementStore = create<EntitlementState>()(
         verifiedAt: new Date(0).toISOString(),
       },
     }),
-    {
-      name: "entitlement",
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
-    },
+    storedAs<EntitlementState>("entitlement", stateSchema),
   ),
 );
 

@@ -9,3 +9,6 @@ export const useUpgradeStore = create<UpgradeState>(() => ({ reason: null }));
 
 export const offerUpgrade = (reason: string): void =>
   useUpgradeStore.setState({ reason });
+
+export const closeUpgrade = (): void =>
+  useUpgradeStore.setState({ reason: null });

@@ -1,0 +1,39 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colours } from "@/theme/colours";
+import { radius } from "@/theme/theme";
+
+interface RowGroupProps {
+  children: ReactNode;
+}
+
+/** A card of rows with hairlines between them. */
+export function RowGroup({ children }: RowGroupProps): ReactElement {
+  return (
+    <View role="list" style={styles.group}>
+      {Children.map(
+        children,
+        (row, index) =>
+          row && (
+            <View role="listitem" style={index > 0 && styles.divided}>
+              {row}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
+    overflow: "hidden",
+  },
+  divided: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colours.outline,
+  },
+});
