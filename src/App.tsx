@@ -5,7 +5,10 @@ import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
+import { OverwritePrompt } from "./components/OverwritePrompt";
+import { SaveProblem } from "./components/projects/SaveProblem";
 import { StageSurface } from "./components/Stage/StageSurface";
+import { UpgradeSheet } from "./components/upgrade/UpgradeSheet";
 import { AppStack } from "./navigation/AppStack";
 import { launch } from "./store/launch";
 import { APP_FONTS } from "./theme/appFonts";
@@ -28,7 +31,10 @@ export function App(): ReactElement | null {
       >
         <PaperProvider theme={paperTheme}>
           <AppStack />
+          <SaveProblem />
           <StageSurface />
+          <OverwritePrompt />
+          <UpgradeSheet />
         </PaperProvider>
       </NavigationContainer>
     </GestureHandlerRootView>

@@ -17,7 +17,10 @@ export type Favourite = z.infer<typeof favouriteSchema>;
 const stateSchema = z.object({ favourites: z.array(favouriteSchema) });
 
 export const useFavouritesStore = create<z.infer<typeof stateSchema>>()(
-  persist(() => ({ favourites: [] as Favourite[] }), storedAs("favourites", stateSchema)),
+  persist(
+    () => ({ favourites: [] as Favourite[] }),
+    storedAs("favourites", stateSchema),
+  ),
 );
 
 const change = (next: (favourites: Favourite[]) => Favourite[]): void => {

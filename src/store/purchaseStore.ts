@@ -42,20 +42,16 @@ async function askStore(
 ): Promise<void> {
   if (usePurchaseStore.getState().isBusy) return;
   usePurchaseStore.setState({ isBusy: true, answer: null });
-  const answer = await call().catch(
-    (): StoreAnswer => ({
-      tone: "error",
-      text: `${failure} You still have ${tierName()}. Check your connection and try again.`,
-    }),
-  );
+  const answer = await call().catch((): StoreAnswer => ({
+    tone: "error",
+    text: `${failure} You still have ${tierName()}. Check your connection and try again.`,
+  }));
   usePurchaseStore.setState({ isBusy: false, answer });
 }
 
 export const loadOffers = (): Promise<void> =>
   askStore("The store could not be reached.", async () => {
-    const offers = await billing.getOffers();
-    if (offers.length === 0) throw new Error("The store lists no offers.");
-    usePurchaseStore.setState({ offers });
+    usePurchaseStore.setState({ offers: await billing.getOffers() });
     return null;
   });
 

@@ -53,7 +53,11 @@ export function Favourites(): ReactElement {
         />
       </ChipRow>
       {isNaming && (
-        <Dialog title="Save this look" visible onClose={() => setIsNaming(false)}>
+        <Dialog
+          title="Save this look"
+          visible
+          onClose={() => setIsNaming(false)}
+        >
           <NameForm name={`Look ${favourites.length + 1}`} onSave={save} />
         </Dialog>
       )}

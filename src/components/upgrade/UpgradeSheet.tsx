@@ -60,7 +60,9 @@ export function UpgradeSheet(): ReactElement | null {
         />
       )}
       {isDemo && (
-        <Text style={type.quiet}>This is a demo store. No payment is made.</Text>
+        <Text style={type.quiet}>
+          This is a demo store. No payment is made.
+        </Text>
       )}
     </Dialog>
   );

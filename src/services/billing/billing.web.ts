@@ -1,4 +1,4 @@
 import { standIns } from "../standIns.web";
 import { standInBilling } from "./standIn";
 
-export const billing = standInBilling(standIns);
+export const billing = standInBilling(standIns().store ?? {});

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import type { Mix } from "@/mix/schema/mix";
+import {
+  deleteProjects,
+  duplicateProject,
+  renameProject,
+} from "@/store/projects";
+import { colours } from "@/theme/colours";
+import { Icon } from "../Icon";
+import { ListRow } from "../ListRow";
+import { ManageDialog } from "../ManageDialog";
+import { projectSummary } from "./projectSummary";
+import { useOpenProject } from "./useOpenProject";
+
+interface ProjectRowProps {
+  mix: Mix;
+}
+
+export function ProjectRow({ mix }: ProjectRowProps): ReactElement {
+  const { id, name } = mix.project;
+  const open = useOpenProject();
+  return (
+    <ListRow
+      title={name}
+      label={`Open ${name}`}
+      detail={projectSummary(mix)}
+      leading={<Icon name="filmstrip" size={24} colour={colours.accent} />}
+      onPress={() => open(id)}
+      trailing={
+        <ManageDialog
+          name={name}
+          warning="Delete this project? Your clips, photos and exported videos stay where they are."
+          onRename={(typed) => renameProject(id, typed)}
+          onDuplicate={() => duplicateProject(id)}
+          onDelete={() => deleteProjects([id])}
+        />
+      }
+    />
+  );
+}

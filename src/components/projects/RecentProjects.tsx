@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { TIERS } from "@/mix/tiers";
+import { useTier } from "@/store/entitlementStore";
+import { useProjectsStore } from "@/store/projectsStore";
+import { Icon } from "../Icon";
+import { ListRow } from "../ListRow";
+import { RowGroup } from "../RowGroup";
+import { Section } from "../Section";
+import { LatestDraft } from "./LatestDraft";
+import { ProjectRow } from "./ProjectRow";
+
+const RECENT_COUNT = 3;
+
+/** Home's way back into earlier work, in every tier. */
+export function RecentProjects(): ReactElement | null {
+  const { navigate } = useNavigation();
+  const { hasProTools } = TIERS[useTier()];
+  const { mixes, unreadable } = useProjectsStore();
+  if (!hasProTools) return <LatestDraft />;
+  if (mixes.length + unreadable.length === 0) return null;
+  return (
+    <Section caption="Recent projects">
+      <RowGroup>
+        {mixes.slice(0, RECENT_COUNT).map((mix) => (
+          <ProjectRow key={mix.project.id} mix={mix} />
+        ))}
+        <ListRow
+          title="All projects"
+          leading={<Icon name="folder-outline" size={24} />}
+          onPress={() => navigate("Projects")}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
