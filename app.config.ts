@@ -1,13 +1,70 @@
-import type { ExpoConfig } from "expo/config";
+// Expo compiles only this file; tsx compiles what it imports.
+import "tsx/cjs";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import { withPlugins } from "expo/config-plugins";
+import { withNewMixShortcuts } from "./plugins/withNewMixShortcuts";
+import { withOfflineRelease } from "./plugins/withOfflineRelease";
+import { withPlayLicenceKey } from "./plugins/withPlayLicenceKey";
+
+const APP_ID = "app.beatcut";
+const BACKGROUND = "#0f0f1a";
 
 const config: ExpoConfig = {
   name: "Beatcut",
   slug: "beatcut",
   version: "0.1.0",
   scheme: "beatcut",
+  icon: "./assets/icon.png",
   userInterfaceStyle: "dark",
-  backgroundColor: "#0f0f1a",
-  web: { output: "single" },
+  backgroundColor: BACKGROUND,
+  // The stack holds a phone upright on every screen but the Editor.
+  orientation: "default",
+  ios: {
+    bundleIdentifier: APP_ID,
+    deploymentTarget: "17.0",
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppleMusicUsageDescription:
+        "Beatcut cuts your mix to a song that you choose from your music library.",
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: BACKGROUND,
+    },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    // Media3 tone-maps HDR from Android 10 on.
+    ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+    [
+      "expo-media-library",
+      {
+        photosPermission:
+          "Beatcut makes mixes from the videos and photos that you pick. They never leave this device.",
+        savePhotosPermission: "Beatcut saves finished mixes to your library.",
+        preventAutomaticLimitedAccessAlert: true,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: BACKGROUND,
+      },
+    ],
+  ],
 };
 
-export default config;
+export default ({ config: base }: ConfigContext): ExpoConfig =>
+  withPlugins({ ...base, ...config }, [
+    withNewMixShortcuts,
+    withOfflineRelease,
+    withPlayLicenceKey,
+  ]);

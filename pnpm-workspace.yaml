@@ -1,4 +1,6 @@
 verifyDepsBeforeRun: install
 nodeLinker: hoisted
 ignoredBuiltDependencies:
+  - "@ast-grep/lang-kotlin"
+  - "@ast-grep/lang-swift"
   - esbuild
