@@ -22,7 +22,7 @@ export interface Transfer {
 export interface MediaLibrary {
   requestAccess(): Promise<LibraryAccess>;
   openSettings(): Promise<void>;
-  /** Lets the person widen limited access or, in a browser, add files. */
+  /** Lets the person widen limited access. */
   allowMore(): Promise<void>;
   /** Calls back when the list has changed. Returns a way to stop. */
   watch(onChange: () => void): () => void;

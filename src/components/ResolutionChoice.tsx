@@ -1,0 +1,36 @@
+import { useEffect, type ReactElement } from "react";
+import { useDeviceReport } from "@/hooks/useDeviceReport";
+import type { Resolution } from "@/mix/schema/settings";
+import { Choice } from "./Choice";
+
+const NAMES: Record<Resolution, string> = {
+  720: "720p",
+  1080: "1080p",
+  2160: "4K",
+};
+
+interface ResolutionChoiceProps {
+  value: Resolution;
+  onChange: (value: Resolution) => void;
+}
+
+/** Offers only what the device can encode, and steps down to it if need be. */
+export function ResolutionChoice({
+  value,
+  onChange,
+}: ResolutionChoiceProps): ReactElement {
+  const encodable = useDeviceReport()?.resolutions ?? [];
+  const offered = encodable.length > 0 ? encodable : [value];
+  const largest = Math.max(...offered) as Resolution;
+  useEffect(() => {
+    if (value > largest) onChange(largest);
+  }, [value, largest, onChange]);
+  return (
+    <Choice
+      label="Resolution"
+      options={offered.map((size) => ({ value: size, label: NAMES[size] }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { MediaItem } from "./schema/media";
+import type { Mix } from "./schema/mix";
+import { TIERS, type Tier } from "./tiers";
+
+type Kind = MediaItem["kind"];
+type Picked = Pick<MediaItem, "kind">;
+
+const countOf = (picks: Picked[], kind: Kind): number =>
+  picks.filter((pick) => pick.kind === kind).length;
+
+export const limitOf = (tier: Tier, kind: Kind): number =>
+  kind === "video" ? TIERS[tier].maxVideos : TIERS[tier].maxPhotos;
+
+export const hasRoom = (picks: Picked[], kind: Kind, tier: Tier): boolean =>
+  countOf(picks, kind) < limitOf(tier, kind);
+
+/** "3 of 8 videos", or "1 video" where there is no limit. */
+export function pickCount(picks: Picked[], kind: Kind, limit: number): string {
+  const count = countOf(picks, kind);
+  if (Number.isFinite(limit)) return `${count} of ${limit} ${kind}s`;
+  return `${count} ${kind}${count === 1 ? "" : "s"}`;
+}
+
+/** "3 videos and 1 photo". */
+export const pickSummary = (picks: Picked[]): string =>
+  (["video", "photo"] as const)
+    .filter((kind) => countOf(picks, kind) > 0)
+    .map((kind) => pickCount(picks, kind, Infinity))
+    .join(" and ");
+
+/** The others close up. A plan that shows the asset cannot be kept. */
+export function withoutAsset(
+  { media, cuts }: Mix,
+  assetId: string,
+): Pick<Mix, "media" | "cuts"> {
+  const kept = media.filter((item) => item.assetId !== assetId);
+  const keptIds = new Set(kept.map((item) => item.id));
+  return {
+    media: kept.map((item, orderIndex) => ({ ...item, orderIndex })),
+    cuts: cuts.every((cut) => keptIds.has(cut.mediaItemId)) ? cuts : [],
+  };
+}

@@ -1,0 +1,15 @@
+import { inspectMedia, type ReadableMedia } from "./inspectMedia";
+import { library } from "./library/library";
+import type { LibraryAsset, Transfer } from "./library/types";
+
+/** Makes a library asset readable by the engine, as the file `itemId`. */
+export async function importMedia(
+  asset: LibraryAsset,
+  itemId: string,
+  transfer?: Transfer,
+): Promise<ReadableMedia> {
+  const uri = await library.open(asset.id, transfer);
+  return inspectMedia(itemId, uri, () =>
+    library.convert(uri, asset.kind, transfer),
+  );
+}

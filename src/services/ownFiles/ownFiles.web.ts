@@ -1,0 +1,61 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { engine } from "../engine/engine";
+import { removeBlob, storeBlob } from "../files/files.web";
+import { inspectMedia } from "../inspectMedia";
+import type { LibraryAsset } from "../library/types";
+import { samples } from "../samples/samples.web";
+import { watchDrops } from "./drops.web";
+import { heicAsJpeg } from "./heic.web";
+import { shelf } from "./shelf.web";
+import type { OwnFiles } from "./types";
+
+/** Some systems know no media type for these extensions. */
+const ACCEPTED = ["video/*", "image/*", ".heic", ".heif", ".mov", ".mkv"];
+const THUMBNAIL_SIDE = 400;
+
+/** The file is checked where it lies, so that a refusal copies nothing. */
+async function shelve(file: File, fingerprint: string): Promise<LibraryAsset> {
+  const id = shelf.newId();
+  const usable = (await heicAsJpeg(file)) ?? file;
+  const url = URL.createObjectURL(usable);
+  try {
+    const { kind, durationSec } = await inspectMedia(id, url, async () => null);
+    const atSec = Math.min(1, durationSec / 2);
+    const thumbnail = await engine.api.thumbnail(id, atSec, THUMBNAIL_SIDE);
+    const asset = { id, kind, fileName: file.name, durationSec };
+    const uri = await storeBlob(usable);
+    await shelf.put({ asset, uri, fingerprint }, thumbnail);
+    return asset;
+  } finally {
+    URL.revokeObjectURL(url);
+    await engine.api.forget(id);
+  }
+}
+
+export const ownFiles: OwnFiles = {
+  async choose() {
+    const { output } = await getDocumentAsync({
+      type: ACCEPTED,
+      multiple: true,
+      base64: false,
+    });
+    return [...(output ?? [])];
+  },
+
+  watchDrops,
+
+  async add(file) {
+    const fingerprint = [file.name, file.size, file.lastModified].join("/");
+    const shelved = await shelf.all();
+    const known = shelved.find((entry) => entry.fingerprint === fingerprint);
+    return known?.asset ?? shelve(file, fingerprint);
+  },
+
+  owns: (assetId) => !samples.assets.some(({ id }) => id === assetId),
+
+  async remove(assetId) {
+    const entry = await shelf.get(assetId);
+    await shelf.remove(assetId);
+    if (entry) await removeBlob(entry.uri);
+  },
+};

@@ -1,0 +1,7 @@
+import type { LibraryAsset } from "../library/types";
+import type { Track } from "../songs/types";
+
+export interface Samples {
+  assets: LibraryAsset[];
+  track: Track;
+}
