@@ -1,12 +1,14 @@
-import { expect, type Locator, type Page } from "@playwright/test";
-import type { FileChooser } from "playwright-core";
+import {
+  expect,
+  type FileChooser,
+  type Locator,
+  type Page,
+} from "@playwright/test";
+import { button } from "./preview";
 
 type Files = Parameters<FileChooser["setFiles"]>[0];
 
 const WORK_MS = 120_000;
-
-export const button = (page: Page, name: string): Locator =>
-  page.getByRole("button", { name, exact: true });
 
 /** The Media Picker's tile for a file. */
 export const tile = (page: Page, fileName: string): Locator =>

@@ -1,3 +1,4 @@
+import { refillMissing } from "./plan/refillMissing";
 import type { MediaItem } from "./schema/media";
 import type { Mix } from "./schema/mix";
 import { TIERS, type Tier } from "./tiers";
@@ -28,15 +29,10 @@ export const pickSummary = (picks: Picked[]): string =>
     .map((kind) => pickCount(picks, kind, Infinity))
     .join(" and ");
 
-/** The others close up. A plan that shows the asset cannot be kept. */
-export function withoutAsset(
-  { media, cuts }: Mix,
-  assetId: string,
-): Pick<Mix, "media" | "cuts"> {
-  const kept = media.filter((item) => item.assetId !== assetId);
-  const keptIds = new Set(kept.map((item) => item.id));
-  return {
-    media: kept.map((item, orderIndex) => ({ ...item, orderIndex })),
-    cuts: cuts.every((cut) => keptIds.has(cut.mediaItemId)) ? cuts : [],
-  };
+/** The others close up, and fill the cuts that showed the asset. */
+export function withoutAsset(mix: Mix, assetId: string): Partial<Mix> {
+  const media = mix.media
+    .filter((item) => item.assetId !== assetId)
+    .map((item, orderIndex) => ({ ...item, orderIndex }));
+  return { media, ...refillMissing({ ...mix, media }, {}) };
 }

@@ -8,13 +8,6 @@ export function startNewMix(settings: Partial<Settings> = {}): void {
   useMixStore.getState().open(blankMix({ resolution, ...settings }));
 }
 
-export const isBegun = (mix: Mix): boolean =>
-  mix.media.length > 0 || mix.song !== null;
-
-/** Whether the mix holds choices that no export has come of. */
-export const hasUnsavedWork = (mix: Mix): boolean =>
-  isBegun(mix) && mix.project.status !== "exported";
-
 /** Changes what the plan is made from, so that the mix must be started again. */
 export function editDraft(change: (mix: Mix) => Partial<Mix>): void {
   useMixStore.getState().edit((mix) => {

@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 import { settingsSchema } from "@/mix/schema/settings";
+import { storedAs } from "./stored";
 
 const preferencesSchema = z.object({
   defaultResolution: settingsSchema.shape.resolution,
@@ -11,11 +11,8 @@ const preferencesSchema = z.object({
 });
 
 export const usePreferencesStore = create<z.infer<typeof preferencesSchema>>()(
-  persist(() => preferencesSchema.parse({}), {
-    name: "preferences",
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    merge: (stored, current) =>
-      preferencesSchema.safeParse(stored).data ?? current,
-  }),
+  persist(
+    () => preferencesSchema.parse({}),
+    storedAs("preferences", preferencesSchema),
+  ),
 );

@@ -54,10 +54,10 @@ async function choose(name: string, read: () => Promise<Song>): Promise<void> {
   if (song instanceof Error) {
     return setState({ reading: null, refusal: `${name}: ${song.message}` });
   }
+  // The old cuts stay, since the next plan places ranged labels by their times.
   editDraft(({ project }) => ({
     song,
     beatMap: null,
-    cuts: [],
     project: { ...project, songId: song.id, songStartSec: null },
   }));
   setState({ reading: null });

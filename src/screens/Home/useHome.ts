@@ -1,85 +1,58 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import type { Mix } from "@/mix/schema/mix";
-import { TIERS } from "@/mix/tiers";
-import type { Routes } from "@/navigation/routes";
 import { samples } from "@/services/samples/samples";
 import type { Samples } from "@/services/samples/types";
-import { hasUnsavedWork, isBegun, startNewMix } from "@/store/drafts";
-import { useTier } from "@/store/entitlementStore";
+import { startNewMix } from "@/store/drafts";
 import { useMixStore } from "@/store/mixStore";
 import { pick } from "@/store/picking";
 import { chooseTrack } from "@/store/songChoice";
 
-const STEPS: (keyof Routes)[] = [
+/** The screens that the samples skip stay behind, for Back to lead through. */
+const WAY = [
   "Home",
   "MediaPicker",
   "SongPicker",
   "Options",
-];
+  "Analysis",
+] as const;
 
 interface HomeView {
-  /** The mix that can be continued. */
-  draft: Mix | null;
   isLoadingSamples: boolean;
-  /** Set while the person is asked whether a new mix may replace the draft. */
-  replacement: { confirm(): void; cancel(): void } | null;
   newMix(): void;
   /** null where there are no samples. */
   trySamples: (() => void) | null;
-  continueDraft(): void;
 }
 
-/** The screens up to where the open mix stands, so that Back retraces them. */
-function routesSoFar(whenReady: (keyof Routes)[]): { name: keyof Routes }[] {
-  const { media, song, cuts, project } = useMixStore.getState().mix;
-  const names = (): (keyof Routes)[] => {
-    if (media.length === 0) return STEPS.slice(0, 2);
-    if (!song) return STEPS.slice(0, 3);
-    const isPlanned = cuts.length > 0 && project.status !== "draft";
-    return [...STEPS, ...(isPlanned ? (["Preview"] as const) : whenReady)];
-  };
-  return names().map((name) => ({ name }));
+/** A step that has failed ends the way, since its screen says why. */
+function stepsPassed(): number {
+  const { media, song } = useMixStore.getState().mix;
+  if (media.length === 0) return WAY.indexOf("MediaPicker");
+  return WAY.indexOf(song ? "Analysis" : "SongPicker");
 }
 
 export function useHome(): HomeView {
   const navigation = useNavigation();
-  const mix = useMixStore((state) => state.mix);
-  const keepsProjects = TIERS[useTier()].hasProTools;
   const [isLoadingSamples, setIsLoadingSamples] = useState(false);
-  const [waiting, setWaiting] = useState<{ begin(): void } | null>(null);
 
-  const goOn = (...whenReady: (keyof Routes)[]): void => {
-    const routes = routesSoFar(whenReady);
-    navigation.reset({ index: routes.length - 1, routes });
-  };
-  const beginBlank = (): void => {
-    startNewMix();
-    navigation.navigate("MediaPicker");
-  };
-  const beginWith = async ({ assets, track }: Samples): Promise<void> => {
-    setIsLoadingSamples(true);
-    startNewMix();
-    await Promise.all([...assets.map(pick), chooseTrack(track)]);
-    setIsLoadingSamples(false);
-    if (navigation.isFocused()) goOn("Analysis");
-  };
-  const askFirst = (begin: () => void) => (): void =>
-    hasUnsavedWork(mix) && !keepsProjects ? setWaiting({ begin }) : begin();
-  const builtIn = samples;
+  const mixOf =
+    ({ assets, track }: Samples) =>
+    async (): Promise<void> => {
+      setIsLoadingSamples(true);
+      startNewMix();
+      await Promise.all([...assets.map(pick), chooseTrack(track)]);
+      setIsLoadingSamples(false);
+      if (!navigation.isFocused()) return;
+      const index = stepsPassed();
+      const routes = WAY.slice(0, index + 1).map((name) => ({ name }));
+      navigation.reset({ index, routes });
+    };
 
   return {
-    draft: isBegun(mix) && !isLoadingSamples ? mix : null,
     isLoadingSamples,
-    replacement: waiting && {
-      confirm: () => {
-        setWaiting(null);
-        waiting.begin();
-      },
-      cancel: () => setWaiting(null),
+    newMix: () => {
+      startNewMix();
+      navigation.navigate("MediaPicker");
     },
-    newMix: askFirst(beginBlank),
-    trySamples: builtIn && askFirst(() => void beginWith(builtIn)),
-    continueDraft: () => goOn(),
+    trySamples: samples && mixOf(samples),
   };
 }

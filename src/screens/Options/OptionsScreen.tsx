@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, Text } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Choice, type Option } from "@/components/Choice";
+import { Favourites } from "@/components/favourites/Favourites";
 import { ResolutionChoice } from "@/components/ResolutionChoice";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
@@ -95,6 +96,7 @@ export function OptionsScreen(): ReactElement {
           isOn={project.strictTimeline}
           onChange={(strictTimeline) => change({ strictTimeline })}
         />
+        <Favourites />
       </ScrollView>
     </Screen>
   );

@@ -12,7 +12,7 @@ const isAmong = (names: string[] | undefined, asset: LibraryAsset): boolean =>
   names?.includes(asset.fileName) ?? false;
 
 function isVisible(asset: LibraryAsset): boolean {
-  const { libraryAccess = "all", allowedFiles, lostFiles } = standIns;
+  const { libraryAccess = "all", allowedFiles, lostFiles } = standIns();
   if (isAmong(lostFiles, asset)) return false;
   return libraryAccess === "limited"
     ? isAmong(allowedFiles, asset)
@@ -20,7 +20,7 @@ function isVisible(asset: LibraryAsset): boolean {
 }
 
 const asItIsNow = (asset: LibraryAsset): LibraryAsset =>
-  isAmong(standIns.movedFiles, asset)
+  isAmong(standIns().movedFiles, asset)
     ? { ...asset, id: MOVED + asset.id }
     : asset;
 
@@ -38,13 +38,13 @@ async function lookUp(
     ? { asset: sample, uri: sampleUri(id) }
     : await shelf.get(id);
   if (!found || !isVisible(found.asset)) return null;
-  return assetId === id && isAmong(standIns.movedFiles, found.asset)
+  return assetId === id && isAmong(standIns().movedFiles, found.asset)
     ? null
     : found;
 }
 
 async function allowEverything(): Promise<void> {
-  standIns.libraryAccess = "all";
+  standIns().libraryAccess = "all";
 }
 
 /**
@@ -52,7 +52,7 @@ async function allowEverything(): Promise<void> {
  * permissions nor a cloud for these, so both follow the stand-in state.
  */
 export const library: MediaLibrary = {
-  requestAccess: async () => standIns.libraryAccess ?? "all",
+  requestAccess: async () => standIns().libraryAccess ?? "all",
   openSettings: allowEverything,
   allowMore: allowEverything,
   watch: shelf.watch,
@@ -77,7 +77,7 @@ export const library: MediaLibrary = {
   async locate(assetId) {
     const found = await lookUp(assetId);
     if (!found) return null;
-    return isAmong(standIns.cloudFiles, found.asset) ? "cloud" : "device";
+    return isAmong(standIns().cloudFiles, found.asset) ? "cloud" : "device";
   },
 
   async findByFile({ kind, fileName, durationSec }) {

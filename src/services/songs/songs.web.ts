@@ -9,7 +9,7 @@ const ACCEPTED = ["audio/*", ".m4a", ".m4p", ".flac", ".opus", ".ogg"];
 /** A browser's music library is the built-in song. */
 export const songs: SongService = {
   listTracks: async () =>
-    standIns.musicAccess === "denied" ? null : [samples.track],
+    standIns().musicAccess === "denied" ? null : [samples.track],
 
   openTrack: async ({ id, title }) => ({ uri: sampleUri(id), fileName: title }),
 
