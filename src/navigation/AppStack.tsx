@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { HomeScreen } from "@/screens/Home/HomeScreen";
+import { MediaPickerScreen } from "@/screens/MediaPicker/MediaPickerScreen";
+import { OptionsScreen } from "@/screens/Options/OptionsScreen";
+import { SongPickerScreen } from "@/screens/SongPicker/SongPickerScreen";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -10,6 +13,9 @@ export function AppStack(): ReactElement {
     // Screens fade, since the picture lies above them and could not slide along.
     <Stack.Navigator screenOptions={{ headerShown: false, animation: "fade" }}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="MediaPicker" component={MediaPickerScreen} />
+      <Stack.Screen name="SongPicker" component={SongPickerScreen} />
+      <Stack.Screen name="Options" component={OptionsScreen} />
     </Stack.Navigator>
   );
 }

@@ -34,7 +34,8 @@ export const shelf = {
     const ids = await entries("readonly", (store) =>
       promisifyRequest(store.getAllKeys(null, offset + count)),
     );
-    return getMany(ids.slice(offset), entries);
+    const found = await getMany<ShelvedFile>(ids.slice(offset), entries);
+    return found.filter((entry) => entry !== undefined);
   },
 
   count: (): Promise<number> =>
