@@ -1,0 +1,67 @@
+import { findCameraMove, followCamera, type CameraMove } from "./camera";
+import type { Glance } from "./glance";
+import { emptyGrid, halve, meanOf, slopes, type Grid } from "./grid";
+import { TINT_WEIGHT } from "./detail";
+
+/** What has happened between two glances. */
+export interface Change {
+  camera: CameraMove;
+  /** From 0 to 1, at the size of the tints: what moved against the scenery. */
+  motion: Grid;
+  /** The share of the picture whose colours are new, from 0 to 1. */
+  recoloured: number;
+}
+
+/** Differences below the first are noise; from the second on, surely motion. */
+const [NOISE_LEVELS, SURE_LEVELS] = [5, 35];
+/** Edges differ when the camera's move is off by this much of a cell. */
+const EDGE_SLACK = 0.7;
+
+export function changeBetween(before: Glance, now: Glance): Change {
+  const camera = findCameraMove(before.light, now.light);
+  const motion = halve(differences(before.light, now.light, camera));
+  now.tints.forEach((tint, i) =>
+    differences(before.tints[i]!, tint, camera).values.forEach(
+      (difference, at) => (motion.values[at]! += (TINT_WEIGHT / 2) * difference),
+    ),
+  );
+  motion.values.forEach((difference, at) => {
+    const sureness = (difference - NOISE_LEVELS) / (SURE_LEVELS - NOISE_LEVELS);
+    motion.values[at] = Math.min(1, Math.max(0, sureness));
+  });
+  const [was, is] = [palette(before), palette(now)];
+  const moved = is.map((share, bin) => Math.abs(share - was[bin]!));
+  return { camera, motion, recoloured: (meanOf(moved) * moved.length) / 2 };
+}
+
+function differences(before: Grid, now: Grid, camera: CameraMove): Grid {
+  const expected = followCamera(before, camera);
+  const edges = slopes(now).values;
+  const result = emptyGrid(now);
+  for (let at = 0; at < expected.length; at++) {
+    const miss = Math.abs(now.values[at]! - expected[at]!) - EDGE_SLACK * edges[at]!;
+    if (miss > 0) result.values[at] = miss;
+  }
+  return result;
+}
+
+const LIGHT_BINS = 8;
+const TINT_BINS = 16;
+
+/** Shares of colours, spread over neighbouring bins so that drift moves little. */
+function palette({ light, tints }: Glance): Float32Array {
+  const shares = new Float32Array(LIGHT_BINS + 2 * TINT_BINS + 3);
+  let first = 0;
+  for (const grid of [light, ...tints]) {
+    const bins = grid === light ? LIGHT_BINS : TINT_BINS;
+    const share = 1 / (3 * grid.values.length);
+    for (let at = 0; at < grid.values.length; at++) {
+      const place = (grid.values[at]! / 256) * bins;
+      const bin = place | 0;
+      shares[first + bin]! += share * (1 - place + bin);
+      shares[first + bin + 1]! += share * (place - bin);
+    }
+    first += bins + 1;
+  }
+  return shares;
+}
