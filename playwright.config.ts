@@ -21,6 +21,11 @@ export default defineConfig({
   projects: [
     { name: "engine", testMatch: "e2e/engine/*.spec.ts" },
     { name: "build", testMatch: "build.setup.ts" },
-    { name: "app", testIgnore: "e2e/engine/**", dependencies: ["build"] },
+    {
+      name: "app",
+      testMatch: "*.spec.ts",
+      testIgnore: "e2e/engine/**",
+      dependencies: ["build"],
+    },
   ],
 });

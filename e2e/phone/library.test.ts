@@ -1,0 +1,112 @@
+import { readFileSync, writeFileSync } from "node:fs";
+import { files } from "@/services/files/files";
+import { library } from "@/services/library/library";
+import { songs } from "@/services/songs/songs";
+import { disk, fileSystem, pathOf } from "./standIns/fileSystem";
+import { gallery, mediaLibrary } from "./standIns/mediaLibrary";
+import { mediaTools } from "./standIns/mediaTools";
+import { sheets } from "./standIns/system";
+
+/** Any file will do where nothing is decoded. */
+const FILE = __filename;
+const whole = (uri) => files.read(uri, 0, 2 ** 20);
+const CONTENTS = readFileSync(FILE, "base64");
+
+beforeEach(async () => {
+  Object.assign(gallery, { access: "all", assets: [] });
+  await files.clearTemporary(0);
+});
+
+test("limited access is not asked for again, and a refusal is reported", async () => {
+  gallery.access = "limited";
+  expect(await library.requestAccess()).toBe("limited");
+  expect(mediaLibrary.requestPermissionsAsync).not.toHaveBeenCalled();
+  gallery.access = "none";
+  expect(await library.requestAccess()).toBe("denied");
+  expect(await songs.listTracks()).toBeNull();
+});
+
+test("lists videos and photos in pages", async () => {
+  gallery.add(FILE, "video", { duration: 2500 });
+  gallery.add(FILE, "audio");
+  gallery.add(FILE, "image", { duration: null });
+  expect(await library.list(0, 1)).toMatchObject({
+    assets: [{ kind: "video", durationSec: 2.5 }],
+    hasMore: true,
+  });
+  expect(await library.list(1, 1)).toMatchObject({
+    assets: [{ kind: "photo", durationSec: 0 }],
+    hasMore: false,
+  });
+});
+
+test("an opened asset stays readable when the cache is cleared", async () => {
+  const uri = await library.open(gallery.add(FILE, "video"));
+  await files.clearTemporary(0);
+  expect(await files.exists(uri)).toBe(true);
+  expect(await Promise.all([whole(uri), whole(uri)])).toEqual([
+    CONTENTS,
+    CONTENTS,
+  ]);
+});
+
+test("an asset that has a new id is found by its name and length", async () => {
+  const clip = { kind: "video", fileName: "a.mov", durationSec: 3.04 };
+  const lost = gallery.add(FILE, "video");
+  gallery.remove(lost);
+  gallery.add(FILE, "video", { filename: "a.mov", duration: 9000 });
+  expect(await library.locate(lost)).toBeNull();
+  await expect(files.size(lost)).rejects.toMatchObject({ code: "missing" });
+  expect(await library.findByFile(clip)).toBeNull();
+  const id = gallery.add(FILE, "video", { filename: "a.mov", duration: 3000 });
+  expect(await library.findByFile(clip)).toMatchObject({ id });
+  expect(await library.locate(id)).toBe("device");
+});
+
+test("a conversion that fails or is cancelled leaves no file", async () => {
+  const uri = gallery.add(FILE, "video");
+  expect(await library.convert(uri, "video")).toBeNull();
+  const stop = new AbortController();
+  const transfer = { signal: stop.signal, onProgress: () => stop.abort() };
+  await expect(library.convert(uri, "video", transfer)).rejects.toMatchObject({
+    code: "cancelled",
+  });
+  expect(mediaTools.cancel).toHaveBeenCalled();
+  expect(disk.filesIn("Documents")).toEqual([]);
+});
+
+test("a song comes from the music library or from a file", async () => {
+  gallery.add(FILE, "audio", { filename: "Night.mp3", duration: 61_000 });
+  const [track] = await songs.listTracks();
+  expect(track).toMatchObject({ title: "Night", durationSec: 61 });
+  expect(await whole((await songs.openTrack(track)).uri)).toBe(CONTENTS);
+
+  expect(await songs.pickFile()).toBeNull();
+  const uri = `${fileSystem.cacheDirectory}picked`;
+  writeFileSync(pathOf(uri), readFileSync(FILE));
+  sheets.getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri, name: "It's 🎉.ogg" }],
+  });
+  const picked = await songs.pickFile();
+  expect(picked.fileName).toBe("It's 🎉.ogg");
+  expect(await whole(picked.uri)).toBe(CONTENTS);
+});
+
+if (process.env.EXPO_OS === "ios") {
+  test("a cloud asset is fetched with progress", async () => {
+    const id = gallery.add(FILE, "video", { isInCloud: true });
+    const onProgress = jest.fn();
+    expect(await library.locate(id)).toBe("cloud");
+    await library.open(id, { onProgress });
+    expect(onProgress).toHaveBeenCalledWith(1);
+    expect(await library.locate(id)).toBe("device");
+  });
+
+  test("a protected song is refused", async () => {
+    gallery.add(FILE, "audio", { isProtected: true });
+    const [track] = await songs.listTracks();
+    await expect(songs.openTrack(track)).rejects.toMatchObject({
+      code: "protected",
+    });
+  });
+}

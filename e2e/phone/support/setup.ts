@@ -1,0 +1,34 @@
+import "react-native-gesture-handler/jestSetup";
+import { disk, fileSystem } from "../standIns/fileSystem";
+import { mediaLibrary } from "../standIns/mediaLibrary";
+import { mediaTools } from "../standIns/mediaTools";
+import { sheets, storeBilling } from "../standIns/system";
+
+/** Only native halves are replaced: each library's own JavaScript runs. */
+const NATIVE = {
+  FileSystem: fileSystem,
+  ExpoAsset: { downloadAsync: async (uri) => uri },
+  ExpoDocumentPicker: sheets,
+  ExpoMediaLibraryNext: mediaLibrary,
+  ExpoSharing: sheets,
+  MediaTools: mediaTools,
+  StoreBilling: storeBilling,
+};
+
+const core = require("expo-modules-core");
+for (const name of ["requireNativeModule", "requireOptionalNativeModule"]) {
+  const fallback = core[name];
+  core[name] = (module) => NATIVE[module] ?? fallback(module);
+}
+
+jest.mock("expo-file-system/legacy", () => ({
+  getFreeDiskStorageAsync: async () =>
+    require("../standIns/fileSystem").disk.freeBytes,
+}));
+jest.mock("react-native-webview", () => require("../standIns/WebView"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+afterAll(() => disk.erase());
