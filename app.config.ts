@@ -34,7 +34,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
-      backgroundColor: BACKGROUND,
+      backgroundColor: "#7c3aed",
     },
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },

@@ -17,12 +17,14 @@ beforeEach(async () => {
   await files.clearTemporary(0);
 });
 
-test("limited access is not asked for again, and a refusal is reported", async () => {
+test("asks only while there is no access, and only once", async () => {
   gallery.access = "limited";
   expect(await library.requestAccess()).toBe("limited");
   expect(mediaLibrary.requestPermissionsAsync).not.toHaveBeenCalled();
   gallery.access = "none";
   expect(await library.requestAccess()).toBe("denied");
+  expect(await library.requestAccess()).toBe("denied");
+  expect(mediaLibrary.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   expect(await songs.listTracks()).toBeNull();
 });
 

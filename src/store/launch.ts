@@ -1,4 +1,5 @@
 import { AppState } from "react-native";
+import { followQuickActions } from "@/services/quickActions/quickActions";
 import { flushSaves, restoreDraft } from "./autosave";
 import { cleanUpAtLaunch } from "./cleanUp";
 import { useEntitlementStore } from "./entitlementStore";
@@ -19,4 +20,5 @@ export async function launch(): Promise<void> {
   );
   void refreshEntitlement();
   void cleanUpAtLaunch();
+  followQuickActions();
 }

@@ -5,15 +5,20 @@ import {
 } from "expo-media-library";
 import type { LibraryAccess } from "./types";
 
+const asked = new Set<string>();
+
+/**
+ * Asks at most once a run. Android's prompt counts as leaving the app, so a
+ * screen that reloads on return would otherwise prompt again and again.
+ */
 export async function requestLibraryAccess(
   kinds: GranularPermission[],
 ): Promise<LibraryAccess> {
-  // Asking again under limited access would open Android's chooser each time.
-  const present = await getPermissionsAsync(false, kinds);
-  const { granted, accessPrivileges } =
-    present.granted || !present.canAskAgain
-      ? present
-      : await requestPermissionsAsync(false, kinds);
-  if (!granted) return "denied";
-  return accessPrivileges === "limited" ? "limited" : "all";
+  let answer = await getPermissionsAsync(false, kinds);
+  if (!answer.granted && !asked.has(kinds.join())) {
+    asked.add(kinds.join());
+    answer = await requestPermissionsAsync(false, kinds);
+  }
+  if (!answer.granted) return "denied";
+  return answer.accessPrivileges === "limited" ? "limited" : "all";
 }
