@@ -11,7 +11,7 @@ export const MAX_DECODERS = 3;
 const decoders = pLimit(MAX_DECODERS);
 
 /** Waits for a free decoder, and resolves to the way to give it back. */
-const claimDecoder = (): Promise<() => void> =>
+export const claimDecoder = (): Promise<() => void> =>
   new Promise((claimed) => void decoders(() => new Promise<void>(claimed)));
 
 /**

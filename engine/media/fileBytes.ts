@@ -1,4 +1,5 @@
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import { Fault } from "@/mix/fault";
 import { host, readFromHost } from "../bridge/host";
 import { ignore } from "../jobs/waiting";
@@ -6,7 +7,7 @@ import type { FileId } from "../protocol";
 
 const BLOCK_BYTES = 2 ** 16;
 /** A longer message would hold up the app's gestures. */
-const BLOCKS_A_MESSAGE = 8;
+const BLOCKS_A_MESSAGE = 4;
 /** How far a reader that goes straight on is served ahead. */
 const BLOCKS_AHEAD = 3;
 export const CACHE_BYTES = 96 * 2 ** 20;
@@ -15,11 +16,12 @@ const sizes = new Map<FileId, Promise<number>>();
 const blocks = new LRUCache<string, Promise<Uint8Array>>({
   max: CACHE_BYTES / BLOCK_BYTES,
 });
-let readsUnderWay = 0;
+/** Two keep the bridge busy. More would only queue in front of gestures. */
+const reads = pLimit(2);
 
 const keyOf = (file: FileId, block: number): string => `${block}:${file}`;
 
-export const isReading = (): boolean => readsUnderWay > 0;
+export const isReading = (): boolean => reads.activeCount > 0;
 
 export function sizeOf(file: FileId): Promise<number> {
   let size = sizes.get(file);
@@ -47,7 +49,7 @@ export async function readRange(
   const stop = Math.min(end, size);
   const bytes = new Uint8Array(Math.max(0, stop - start));
   const last = Math.ceil(stop / BLOCK_BYTES) - 1;
-  for (let at = start; at < stop; ) {
+  for (let at = start; at < stop;) {
     const index = Math.floor(at / BLOCK_BYTES);
     const block = await (blocks.get(keyOf(file, index)) ??
       fetchBlocks(file, size, index, last));
@@ -99,10 +101,7 @@ async function readExactly(
   start: number,
   end: number,
 ): Promise<Uint8Array> {
-  readsUnderWay++;
-  const bytes = await readFromHost(file, start, end).finally(
-    () => readsUnderWay--,
-  );
+  const bytes = await reads(readFromHost, file, start, end);
   if (bytes.length !== end - start)
     throw new Fault("damaged", "The file changed while it was being read.");
   return bytes;

@@ -30,13 +30,14 @@ export const diskFiles: Pick<FileService, "size" | "read"> = {
 
 /** Writes beside `path` and renames, so a failure leaves `path` as it was. */
 export async function createDiskFile(path: string): Promise<FileWriter> {
+  if ((await stat(path).catch(() => null))?.isDirectory()) throw CAUSES.EISDIR;
   const draft = join(dirname(path), `.${basename(path)}.${process.pid}.part`);
   const file = await open(draft, "w").catch(explain);
   return {
     async write(position, bytes) {
       const data =
         typeof bytes === "string" ? Buffer.from(bytes, "base64") : bytes;
-      for (let done = 0; done < data.length; ) {
+      for (let done = 0; done < data.length;) {
         const { bytesWritten } = await file
           .write(data, done, data.length - done, position + done)
           .catch(explain);

@@ -5,6 +5,7 @@ import type { FileService } from "@/services/files/types";
 import { buildPage } from "../page/buildPage";
 import type { BrowserHost, HostedPage } from "./browserHost";
 import { diskFiles } from "./diskFiles";
+import { grantFonts } from "./grantFonts";
 
 export interface RunningEngine extends HostedPage {
   client: EngineClient;
@@ -22,6 +23,7 @@ export async function startEngine(
   { viewport = { width: 640, height: 640 }, files = diskFiles }: Options = {},
 ): Promise<RunningEngine> {
   const client = new EngineClient(files);
+  grantFonts(client);
   const { close } = await host({
     url: pathToFileURL(await buildPage()).href,
     viewport,

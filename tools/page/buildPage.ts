@@ -25,8 +25,8 @@ export async function buildPage(): Promise<string> {
     write: false,
     logLevel: "silent",
   });
-  const sources = Object.keys(metafile.inputs).filter(
-    (input) => !input.includes("node_modules"),
+  const sources = Object.keys(metafile.inputs).filter((input) =>
+    /^(engine|src)\//.test(input),
   );
   await mkdir(dirname(PAGE), { recursive: true });
   await replaceFile(PAGE, html(outputFiles[0]!.text));

@@ -1,0 +1,109 @@
+import { Fault } from "@/mix/fault";
+import { describeFrame } from "@/mix/frame/describeFrame";
+import { outputSize, type Size } from "@/mix/geometry";
+import { totalFrames, type Scene } from "@/mix/scene";
+import type { Label } from "@/mix/schema/label";
+import { FPS, toSeconds } from "@/mix/time";
+import { renderSoundtrack } from "../audio/soundtrack";
+import { Compositor } from "../compositor/compositor";
+import { canEncode } from "../device/codecs";
+import { unlessAborted } from "../jobs/waiting";
+import { LabelPainter } from "../labels/labelPainter";
+import type { Job } from "../media/job";
+import type { FileId } from "../protocol";
+import { Reel } from "../reel/reel";
+import { MovieFile } from "./movieFile";
+
+interface Studio {
+  scene: Scene;
+  size: Size;
+  reel: Reel;
+  compositor: Compositor;
+  painter: LabelPainter;
+  movie: MovieFile;
+}
+
+export async function exportMix(
+  job: Job,
+  scene: Scene,
+  labels: Label[],
+  target: FileId,
+): Promise<void> {
+  const { format, resolution } = scene.settings;
+  if (!(await canEncode(format, resolution)))
+    throw new Fault(
+      "unsupported",
+      `This device cannot encode H.264 video at ${resolution}p.`,
+    );
+  const size = outputSize(format, resolution);
+  const studio = {
+    scene,
+    size,
+    reel: new Reel(scene),
+    compositor: new Compositor(new OffscreenCanvas(1, 1), "file"),
+    painter: new LabelPainter(),
+    movie: new MovieFile(target, resolution, totalFrames(scene)),
+  };
+  const failure = new AbortController();
+  const stop = (): void => failure.abort(job.signal.reason);
+  job.signal.addEventListener("abort", stop);
+  try {
+    job.signal.throwIfAborted();
+    await record(studio, labels, job, failure);
+  } catch (error) {
+    failure.abort(error);
+    studio.movie.abandon();
+    throw error;
+  } finally {
+    studio.reel.close();
+    studio.compositor.dispose();
+  }
+}
+
+/** While one frame is drawn, the next are decoded and the last is encoded. */
+async function record(
+  { scene, size, reel, compositor, painter, movie }: Studio,
+  labels: Label[],
+  job: Job,
+  failure: AbortController,
+): Promise<void> {
+  const wait = <Result>(work: Promise<Result>): Promise<Result> =>
+    unlessAborted(failure.signal, work);
+  const fail = (error: unknown): void => failure.abort(error);
+
+  const soundtrack = renderSoundtrack(scene);
+  soundtrack.catch(fail);
+  reel.cue(describeFrame(scene, 0).shots, size, "to-end");
+  compositor.resize(size);
+  await wait(
+    Promise.all([
+      movie.start(),
+      painter.prepare(labels),
+      compositor.prepare(scene),
+    ]),
+  );
+
+  const frames = totalFrames(scene);
+  let [video, audio] = [Promise.resolve(), Promise.resolve()];
+  for (let frame = 0; frame < frames; frame++) {
+    if (frame % FPS === 0)
+      audio = audio
+        .then(async () => movie.addSecond(frame / FPS, await wait(soundtrack)))
+        .catch(fail);
+    const description = describeFrame(scene, frame);
+    const cue = reel.cue(description.shots, size, "to-end");
+    await wait(cue.exact);
+    const sprites = painter.sprites(scene, frame, size, null);
+    await wait(compositor.draw(description, cue.take().pictures!, sprites));
+    const earlier = video;
+    video = compositor
+      .capture(Math.round(toSeconds(frame) * 1e6))
+      .then((picture) => earlier.then(() => movie.addFrame(frame, picture)))
+      .catch(fail);
+    await wait(earlier);
+    await job.report(frame / frames);
+  }
+  await wait(Promise.all([video, audio]));
+  await wait(movie.finish());
+  await job.report(1);
+}

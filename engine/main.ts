@@ -1,0 +1,46 @@
+import { analyseSong } from "./audio/analyseSong";
+import { probeSong } from "./audio/song";
+import { serve } from "./bridge/host";
+import { decodableCodecs, encodableResolutions } from "./device/codecs";
+import { exportMix } from "./export/exportMix";
+import { cancelJob, runJob } from "./jobs/jobs";
+import { forgetClip } from "./media/clip";
+import { forgetBytes } from "./media/fileBytes";
+import { probeMedia } from "./media/probeMedia";
+import { thumbnail } from "./media/thumbnail";
+import { Player } from "./playback/player";
+
+const player = new Player();
+
+serve({
+  checkDevice: async () => ({
+    decodes: await decodableCodecs(),
+    resolutions: await encodableResolutions(),
+    showsHdr: false,
+  }),
+  probeMedia,
+  probeSong,
+  thumbnail,
+  async forget(file) {
+    forgetClip(file);
+    forgetBytes(file);
+    player.forget(file);
+  },
+
+  analyseSong: (id, file) => runJob(id, (job) => analyseSong(job, file)),
+  surveyMedia: (id, media, mixSec) =>
+    runJob(id, (job) => player.standAside(() => Promise.resolve({}))),
+  exportMix: (id, scene, labels, target) =>
+    runJob(id, (job) =>
+      player.standAside(() => exportMix(job, scene, labels, target)),
+    ),
+  cancel: cancelJob,
+
+  show: (scene) => player.show(scene),
+  setLabels: (labels, heldId) => player.setLabels(labels, heldId),
+  seek: (frame) => player.seek(frame),
+  play: () => player.play(),
+  pause: () => player.pause(),
+  setLoop: async (loops) => player.setLoop(loops),
+  still: () => player.still(),
+});

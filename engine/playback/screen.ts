@@ -1,0 +1,79 @@
+import type { FrameDescription } from "@/mix/frame/description";
+import { aspectOf, fitInside, outputSize, type Size } from "@/mix/geometry";
+import { clamp } from "@/mix/math";
+import type { Scene } from "@/mix/scene";
+import type { Format } from "@/mix/schema/settings";
+import { Compositor, type Picture } from "../compositor/compositor";
+import { graphics } from "../device/graphics";
+import { LabelPainter } from "../labels/labelPainter";
+
+/** The picture's short side, in pixels. */
+const LEAST_SIDE = 180;
+const MOST_SIDE = { gpu: 900, software: 360 };
+/** Whole even pixels in both directions at 9:16. */
+const SIDE_STEP = 18;
+
+function previewSize(format: Format): Size {
+  const room = { width: innerWidth, height: innerHeight };
+  const { width, height } = fitInside(aspectOf(format), room);
+  const most = MOST_SIDE[graphics().isSoftware ? "software" : "gpu"];
+  const side = Math.min(width, height) * devicePixelRatio;
+  const steps = Math.ceil(clamp(side, LEAST_SIDE, most) / SIDE_STEP);
+  const full = outputSize(format, 720);
+  const scale = (steps * SIDE_STEP) / 720;
+  return {
+    width: Math.round(full.width * scale),
+    height: Math.round(full.height * scale),
+  };
+}
+
+/** The visible canvas, with the labels that are drawn on it. */
+export class Screen {
+  readonly labels = new LabelPainter();
+  heldId: string | null = null;
+  size: Size = { width: 0, height: 0 };
+
+  private readonly canvas = document.createElement("canvas");
+  private compositor: Compositor | null = null;
+  private prepared: Scene | null = null;
+
+  constructor(private readonly onWiped: () => void) {
+    document.body.append(this.canvas);
+  }
+
+  /** Suits the canvas to the window and the shaders to the scene. */
+  async prepare(scene: Scene): Promise<void> {
+    this.compositor ??= new Compositor(this.canvas, "screen");
+    Object.assign(this.compositor, { onRestored: this.onWiped });
+    const size = previewSize(scene.settings.format);
+    if (size.width !== this.size.width || size.height !== this.size.height) {
+      this.size = size;
+      this.compositor.resize(size);
+      this.prepared = null;
+    }
+    if (scene !== this.prepared) await this.compositor.prepare(scene);
+    this.prepared = scene;
+  }
+
+  async draw(
+    scene: Scene,
+    frame: number,
+    description: FrameDescription,
+    pictures: Picture[],
+  ): Promise<void> {
+    const sprites = this.labels.sprites(scene, frame, this.size, this.heldId);
+    await this.compositor?.draw(description, pictures, sprites);
+    this.canvas.style.visibility = "visible";
+  }
+
+  /** So that the next mix does not open on this one's picture. */
+  clear(): void {
+    this.canvas.style.visibility = "hidden";
+    this.prepared = null;
+  }
+
+  /** Valid straight after a draw. */
+  toPng(): string {
+    return this.canvas.toDataURL("image/png");
+  }
+}

@@ -1,0 +1,89 @@
+import type { VideoSample } from "mediabunny";
+import { Fault } from "@/mix/fault";
+import type { Shot } from "@/mix/frame/description";
+import type { Picture } from "../compositor/compositor";
+import { framesAt } from "../media/clipFrames";
+import { damaged, naming } from "../media/faults";
+import type { ShotReader } from "./shotReader";
+
+export const pictureOf = (sample: VideoSample): Picture => ({
+  source: sample.toVideoFrame(),
+  rotation: sample.rotation,
+});
+
+export class ClipReader implements ShotReader {
+  private readonly resting = new AbortController();
+  private readonly samples: AsyncGenerator<VideoSample, void>;
+  private decoding = Promise.resolve();
+  /** Places in `times`. */
+  private reached = -1;
+  private wanted = 0;
+  private newest: Picture | null = null;
+  private newestTimestamp = NaN;
+  private taken: Picture | null = null;
+
+  /** `times` are the source seconds of the cut's frames, from `first` on. */
+  constructor(
+    private readonly first: Shot,
+    private readonly times: number[],
+  ) {
+    this.samples = framesAt(first.item.id, times, this.resting.signal);
+  }
+
+  get lag(): number {
+    return this.wanted - this.reached;
+  }
+
+  covers({ item, sourceSec }: Shot): boolean {
+    if (item.id !== this.first.item.id) return false;
+    const place = this.times.indexOf(sourceSec);
+    if (place < this.wanted) return false;
+    return place === this.reached || !this.resting.signal.aborted;
+  }
+
+  reach({ sourceSec }: Shot): Promise<void> {
+    const place = this.times.indexOf(sourceSec);
+    this.wanted = place;
+    this.decoding = this.decoding.then(() => this.decodeTo(place));
+    return this.decoding;
+  }
+
+  take(): Picture | null {
+    if (this.taken !== this.newest) this.taken?.source.close();
+    this.taken = this.newest;
+    return this.taken;
+  }
+
+  rest(): void {
+    this.resting.abort(new Fault("cancelled", "Cancelled."));
+  }
+
+  close(): void {
+    this.rest();
+    this.take()?.source.close();
+  }
+
+  private async decodeTo(place: number): Promise<void> {
+    try {
+      while (this.reached < place) {
+        const { value: sample } = await this.samples.next();
+        if (!sample) throw damaged("clip");
+        if (!this.resting.signal.aborted) this.keep(sample);
+        sample.close();
+        this.resting.signal.throwIfAborted();
+        this.reached++;
+      }
+    } catch (error) {
+      this.rest();
+      throw naming(this.first.item, error);
+    }
+  }
+
+  /** A repeated frame stays the same picture, so it is not uploaded again. */
+  private keep(sample: VideoSample): void {
+    if (sample.timestamp === this.newestTimestamp) return;
+    if (this.newest !== this.taken) this.newest?.source.close();
+    this.newest = pictureOf(sample);
+    this.newestTimestamp = sample.timestamp;
+  }
+}
