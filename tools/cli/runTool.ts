@@ -2,8 +2,12 @@ import type { EngineClient } from "@/services/engine/engineClient";
 import type { BrowserHost } from "../browser/browserHost";
 import { chromiumHost } from "../browser/chromiumHost";
 import { startEngine } from "../browser/startEngine";
+import { webkitHost } from "../browser/webkitHost";
 
-const HOSTS: Record<string, BrowserHost> = { chromium: chromiumHost };
+const HOSTS: Record<string, BrowserHost> = {
+  chromium: chromiumHost,
+  webkit: webkitHost,
+};
 
 /** Runs a command. A failure ends as one line on standard error, and status 1. */
 export function runTool(main: (signal: AbortSignal) => Promise<void>): void {
