@@ -37,6 +37,15 @@ export function spanOf(range: LabelRange, cuts: CutTimes[]): FrameSpan {
   };
 }
 
+export function isInRange(
+  range: LabelRange,
+  cuts: CutTimes[],
+  frame: number,
+): boolean {
+  const { start, end } = spanOf(range, cuts);
+  return frame >= start && frame < end;
+}
+
 /** Shortened so that the label is fully there on at least one frame. */
 export function entranceFrames(
   label: Label,
@@ -80,9 +89,8 @@ export const restingPose = ({ x, y }: Label): Pose => ({
 
 /** null outside the label's range, and so throughout the outro. */
 export function poseAt(label: Label, scene: Scene, frame: number): Pose | null {
-  const span = spanOf(label, scene.cuts);
-  if (frame < span.start || frame >= span.end) return null;
-  const there = presence(label, span, frame);
+  if (!isInRange(label, scene.cuts, frame)) return null;
+  const there = presence(label, spanOf(label, scene.cuts), frame);
   const growth = label.pulses
     ? 1 + PULSE_GROWTH * pulse(scene.beats, frame)
     : 1;

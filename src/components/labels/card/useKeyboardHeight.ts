@@ -1,0 +1,24 @@
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+/** How much of the window's bottom the keyboard covers, in points. */
+export function useKeyboardHeight(): number {
+  const window = useSafeAreaFrame();
+  const [top, setTop] = useState(Keyboard.metrics()?.screenY ?? Infinity);
+  useEffect(() => {
+    // Only iOS tells in advance.
+    const listeners = [
+      ...(["keyboardWillShow", "keyboardDidShow"] as const).map((event) =>
+        Keyboard.addListener(event, ({ endCoordinates }) =>
+          setTop(endCoordinates.screenY),
+        ),
+      ),
+      ...(["keyboardWillHide", "keyboardDidHide"] as const).map((event) =>
+        Keyboard.addListener(event, () => setTop(Infinity)),
+      ),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return Math.max(0, window.y + window.height - top);
+}
