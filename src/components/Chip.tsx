@@ -7,6 +7,8 @@ import { Tappable } from "./Tappable";
 
 interface ChipProps {
   label: string;
+  /** The accessible name, where the label is too short to stand alone. */
+  name?: string;
   icon?: IconName;
   /** "radio" for one of several, "checkbox" for any of several. */
   role?: "button" | "radio" | "checkbox";
@@ -19,6 +21,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  name = label,
   icon,
   role = "button",
   selected = false,
@@ -30,7 +33,7 @@ export function Chip({
   return (
     <Tappable
       role={role}
-      aria-label={locked ? `${label}, locked` : label}
+      aria-label={locked ? `${name}, locked` : name}
       aria-checked={role === "button" ? undefined : selected}
       {...press}
     >

@@ -19,7 +19,8 @@ export const useHabitStore = create(
   persist(() => habitsSchema.parse({}), storedAs("label-habits", habitsSchema)),
 );
 
-export const rememberEmoji = (emoji: string): void =>
+export function rememberEmoji(emoji: string): void {
   useHabitStore.setState(({ recentEmoji }) => ({
     recentEmoji: [...new Set([emoji, ...recentEmoji])].slice(0, MAX_RECENT),
   }));
+}
