@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { Chip } from "@/components/Chip";
+import { Screen } from "@/components/Screen";
+import { Stage } from "@/components/Stage/Stage";
+import { Transport } from "@/components/Transport/Transport";
+import { PreviewPanel } from "./PreviewPanel";
+import { usePreview } from "./usePreview";
+
+export function PreviewScreen(): ReactElement {
+  const { canEdit, edit, exportMix } = usePreview();
+  return (
+    <Screen
+      title="Preview"
+      actions={
+        <>
+          <Chip
+            label="Edit"
+            icon="filmstrip"
+            locked={!canEdit}
+            onPress={edit}
+          />
+          <Chip
+            label="Export"
+            icon="tray-arrow-up"
+            selected
+            onPress={exportMix}
+          />
+        </>
+      }
+    >
+      <Stage></Stage>
+      <Transport />
+      <PreviewPanel />
+    </Screen>
+  );
+}
