@@ -48,7 +48,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+  row: { flexDirection: "row", alignItems: "center", paddingRight: space.sm },
   main: {
     flex: 1,
     minHeight: TARGET,

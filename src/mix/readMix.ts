@@ -4,8 +4,9 @@ import { FORMAT_VERSION, mixSchema, type Mix } from "./schema/mix";
 
 const newerSchema = z.object({ formatVersion: z.number().gt(FORMAT_VERSION) });
 
-/** Cuts are numbered in order, and each shows an item of the mix. */
-const wholeMixSchema = mixSchema.refine(({ cuts, media }) => {
+/** Cuts are numbered in order and show items of the mix, unless it awaits a new plan. */
+const wholeMixSchema = mixSchema.refine(({ project, cuts, media }) => {
+  if (project.status === "draft") return true;
   const itemIds = new Set(media.map((item) => item.id));
   return cuts.every(
     (cut, index) => cut.index === index && itemIds.has(cut.mediaItemId),

@@ -29,5 +29,13 @@ export const cutSchema = z.object({
   filterId: z.string().nullable(),
   effectId: z.string().nullable(),
   cropPath: z.array(cropPointSchema),
+  /** What the cut showed before its item went missing. */
+  lostFootage: z
+    .object({
+      mediaItemId: z.string(),
+      sourceInSec: z.number(),
+      cropPath: z.array(cropPointSchema),
+    })
+    .optional(),
 });
 export type Cut = z.infer<typeof cutSchema>;

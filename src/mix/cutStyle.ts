@@ -1,0 +1,13 @@
+import type { Cut } from "./schema/cut";
+
+/** The person's own choices for one cut; null follows the whole mix. */
+export type CutStyle = Pick<Cut, "filterId" | "effectId" | "ownTransitionId">;
+
+export const NO_OWN_STYLE: CutStyle = {
+  filterId: null,
+  effectId: null,
+  ownTransitionId: null,
+};
+
+export const hasOwnStyle = (cut: CutStyle): boolean =>
+  (cut.filterId ?? cut.effectId ?? cut.ownTransitionId) !== null;

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ListRow";
+import { ManageDialog } from "@/components/ManageDialog";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { CATALOG, entryOf } from "@/mix/catalog/catalog";
+import type { Look } from "@/mix/schema/settings";
+import { counted } from "@/mix/wording";
+import {
+  deleteFavourite,
+  renameFavourite,
+  useFavouritesStore,
+} from "@/store/favouritesStore";
+
+const lookSummary = (look: Look): string =>
+  [
+    entryOf(CATALOG.filters, look.globalFilterId)?.name,
+    entryOf(CATALOG.effects, look.globalEffectId)?.name,
+    counted(look.transitionIds.length, "transition"),
+    entryOf(CATALOG.overlayPacks, look.overlayPackId)?.theme,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+export function FavouritesSection(): ReactElement {
+  const favourites = useFavouritesStore((state) => state.favourites);
+  return (
+    <Section caption="Favourites">
+      <RowGroup>
+        {favourites.length === 0 ? (
+          <ListRow
+            title="No favourites yet"
+            detail="With Standard or Pro, save a look in Options."
+          />
+        ) : (
+          favourites.map(({ id, name, settings }) => (
+            <ListRow
+              key={id}
+              title={name}
+              detail={lookSummary(settings)}
+              trailing={
+                <ManageDialog
+                  name={name}
+                  warning="Delete this favourite? Mixes that use it keep their look."
+                  onRename={(typed) => renameFavourite(id, typed)}
+                  onDelete={() => deleteFavourite(id)}
+                />
+              }
+            />
+          ))
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
