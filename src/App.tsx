@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { OverwritePrompt } from "./components/OverwritePrompt";
+import { OpeningDialog } from "./components/projects/OpeningDialog";
 import { SaveProblem } from "./components/projects/SaveProblem";
 import { StageSurface } from "./components/Stage/StageSurface";
 import { UpgradeSheet } from "./components/upgrade/UpgradeSheet";
@@ -33,7 +34,8 @@ export function App(): ReactElement | null {
           <AppStack />
           <SaveProblem />
           <StageSurface />
-          <OverwritePrompt />
+          <OpeningDialog />
+<OverwritePrompt />
           <UpgradeSheet />
         </PaperProvider>
       </NavigationContainer>

@@ -9,6 +9,7 @@ export type Routes = {
   Editor: undefined;
   Projects: undefined;
   Settings: undefined;
+  Licences: undefined;
 };
 
 declare global {

@@ -2,16 +2,15 @@ import { useState, type ReactElement } from "react";
 import { Text } from "react-native";
 import { deleteProjects } from "@/store/projects";
 import { useProjectsStore } from "@/store/projectsStore";
-import { colours } from "@/theme/colours";
 import { type } from "@/theme/theme";
 import { ActionButton } from "../ActionButton";
 import { Confirmation } from "../Confirmation";
 import { Dialog } from "../Dialog";
-import { Icon } from "../Icon";
 import { IconAction } from "../IconAction";
 import { ListRow } from "../ListRow";
 import { RowGroup } from "../RowGroup";
 import { Section } from "../Section";
+import { MixCover } from "./MixCover";
 import { projectSummary } from "./projectSummary";
 import { useOpenProject } from "./useOpenProject";
 
@@ -35,7 +34,7 @@ export function LatestDraft(): ReactElement | null {
           title={latest.project.name}
           label="Continue draft"
           detail={projectSummary(latest)}
-          leading={<Icon name="filmstrip" size={24} colour={colours.accent} />}
+          leading={<MixCover mix={latest} />}
           onPress={() => open(latest.project.id)}
           trailing={
             <IconAction

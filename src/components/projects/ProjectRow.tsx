@@ -5,10 +5,9 @@ import {
   duplicateProject,
   renameProject,
 } from "@/store/projects";
-import { colours } from "@/theme/colours";
-import { Icon } from "../Icon";
 import { ListRow } from "../ListRow";
 import { ManageDialog } from "../ManageDialog";
+import { MixCover } from "./MixCover";
 import { projectSummary } from "./projectSummary";
 import { useOpenProject } from "./useOpenProject";
 
@@ -24,7 +23,7 @@ export function ProjectRow({ mix }: ProjectRowProps): ReactElement {
       title={name}
       label={`Open ${name}`}
       detail={projectSummary(mix)}
-      leading={<Icon name="filmstrip" size={24} colour={colours.accent} />}
+      leading={<MixCover mix={mix} />}
       onPress={() => open(id)}
       trailing={
         <ManageDialog

@@ -27,7 +27,7 @@ export function RecentProjects(): ReactElement | null {
         ))}
         <ListRow
           title="All projects"
-          leading={<Icon name="folder-outline" size={24} />}
+          leading={<Icon name="folder-outline" />}
           onPress={() => navigate("Projects")}
         />
       </RowGroup>

@@ -1,5 +1,6 @@
 import type { Mix } from "@/mix/schema/mix";
 import { clockTime } from "@/mix/time";
+import { counted } from "@/mix/wording";
 
 /** Such as "0:20 · 5 items · Jan 6, 9:41 PM". */
 export function projectSummary({ project, media, cuts }: Mix): string {
@@ -12,7 +13,7 @@ export function projectSummary({ project, media, cuts }: Mix): string {
   });
   return [
     lastCut ? clockTime(lastCut.endSec) : "Draft",
-    media.length === 1 ? "1 item" : `${media.length} items`,
+    counted(media.length, "item"),
     changed,
   ].join(" · ");
 }
