@@ -35,9 +35,6 @@ async function byFile(
   item: MediaItem,
   transfer: Transfer,
 ): Promise<MediaItem | null> {
-  // A URI that is only the library's name for the asset proves nothing.
-  const ownCopy = item.fileUri !== item.assetId && (await asItIs(item));
-  if (ownCopy) return ownCopy;
   const asset = await library.findByFile(assetOf(item));
   if (!asset || asset.id === item.assetId) return null;
   const found = await linkedTo(asset, item, transfer);
@@ -58,8 +55,9 @@ export async function relinkItem(
   const place = await library.locate(item.assetId).catch(() => null);
   const fetchAsset: Step = () => linkedTo(assetOf(item), item, transfer);
   const steps: Step[] = [
-    async () =>
-      place === "device" ? ((await asItIs(item)) ?? fetchAsset()) : null,
+    // A copy may outlast a deleted asset, but only until the cache is cleared.
+    async () => (place ? asItIs(item) : null),
+    async () => (place === "device" ? fetchAsset() : null),
     () => byFile(item, transfer),
     async () => (place === "cloud" ? fetchAsset() : null),
   ];
