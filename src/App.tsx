@@ -35,7 +35,7 @@ export function App(): ReactElement | null {
           <SaveProblem />
           <StageSurface />
           <OpeningDialog />
-<OverwritePrompt />
+          <OverwritePrompt />
           <UpgradeSheet />
         </PaperProvider>
       </NavigationContainer>

@@ -25,7 +25,10 @@ interface CutTileProps {
 /** How far the transition into a cut reaches into its tile, in points. */
 function transitionWidth(tile: Tile): number {
   const { startSec, ownTransitionId, transitionId } = tile.cut;
-  const transition = entryOf(CATALOG.transitions, ownTransitionId ?? transitionId);
+  const transition = entryOf(
+    CATALOG.transitions,
+    ownTransitionId ?? transitionId,
+  );
   const end = toFrame(startSec + (transition?.seconds ?? 0) / 2);
   return Math.min(offsetIn(tile, end), tile.width / 4);
 }

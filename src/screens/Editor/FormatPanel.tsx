@@ -16,7 +16,9 @@ interface FormatPanelProps {
   onFrameChanged: () => void;
 }
 
-export function FormatPanel({ onFrameChanged }: FormatPanelProps): ReactElement {
+export function FormatPanel({
+  onFrameChanged,
+}: FormatPanelProps): ReactElement {
   const navigation = useNavigation();
   const project = useMixStore((state) => state.mix.project);
   const editProject = useMixStore((state) => state.editProject);

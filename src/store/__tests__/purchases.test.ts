@@ -27,14 +27,17 @@ test.each([
   ["pending", { tone: "info", text: expect.stringContaining("waiting") }],
   ["fail", { tone: "error", text: expect.stringContaining("try again") }],
   ["offline", { tone: "error", text: expect.stringContaining("try again") }],
-] as const)("a purchase that ends in %s changes nothing", async (outcome, answer) => {
-  const { world, app, state } = await withStandard();
-  const before = app.useEntitlementStore.getState().entitlement;
-  world.store.outcome = outcome;
-  await app.buy("demo.pro");
-  expect(app.useEntitlementStore.getState().entitlement).toEqual(before);
-  expect(state()).toMatchObject({ isBusy: false, answer });
-});
+] as const)(
+  "a purchase that ends in %s changes nothing",
+  async (outcome, answer) => {
+    const { world, app, state } = await withStandard();
+    const before = app.useEntitlementStore.getState().entitlement;
+    world.store.outcome = outcome;
+    await app.buy("demo.pro");
+    expect(app.useEntitlementStore.getState().entitlement).toEqual(before);
+    expect(state()).toMatchObject({ isBusy: false, answer });
+  },
+);
 
 test("a purchase completed outside the app is picked up", async () => {
   const { world, app } = await withStandard();
@@ -87,13 +90,16 @@ test.each([
   ["succeed", "info"],
   ["fail", "error"],
   ["offline", "error"],
-] as const)("a restore that finds nothing keeps the tier (%s)", async (outcome, tone) => {
-  const { world, app, state } = await withStandard();
-  Object.assign(world.store, { outcome, bought: undefined });
-  await app.restorePurchases();
-  expect(app.currentTier()).toBe("standard");
-  expect(state().answer?.tone).toBe(tone);
-});
+] as const)(
+  "a restore that finds nothing keeps the tier (%s)",
+  async (outcome, tone) => {
+    const { world, app, state } = await withStandard();
+    Object.assign(world.store, { outcome, bought: undefined });
+    await app.restorePurchases();
+    expect(app.currentTier()).toBe("standard");
+    expect(state().answer?.tone).toBe(tone);
+  },
+);
 
 test.each(['{"state":{"entitlement":{"tier":"gold"}},"version":1}', "{"])(
   "a damaged entitlement reads as Free: %s",

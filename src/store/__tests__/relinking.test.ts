@@ -9,10 +9,19 @@ async function withProject() {
   const app = await launchIn(world);
   const open = () => app.openProject("trip");
   const opening = app.useOpeningStore.getState;
-  return { world, saved, app, open, opening, assets: [...world.assets], b: world.assets[1]! };
+  return {
+    world,
+    saved,
+    app,
+    open,
+    opening,
+    assets: [...world.assets],
+    b: world.assets[1]!,
+  };
 }
 
-const times = (mix: Mix) => mix.cuts.map((cut) => [cut.id, cut.startSec, cut.endSec]);
+const times = (mix: Mix) =>
+  mix.cuts.map((cut) => [cut.id, cut.startSec, cut.endSec]);
 
 test("a project whose clips are all there opens as it was", async () => {
   const { world, saved, app, open, opening } = await withProject();
@@ -36,7 +45,11 @@ test("by file: a clip with a new asset id is found, and the link is saved", asyn
   await open();
   await app.flushSaves();
   const { media, cuts } = savedIn(world, "trip");
-  expect(media[1]).toMatchObject({ assetId: "moved", fileUri: "file:moved", missing: false });
+  expect(media[1]).toMatchObject({
+    assetId: "moved",
+    fileUri: "file:moved",
+    missing: false,
+  });
   expect(cuts).toEqual(saved.cuts);
 });
 
@@ -44,7 +57,10 @@ test("by file: another picture of the same name is not taken for it", async () =
   const { app, open, b } = await withProject();
   Object.assign(b, { id: "stranger", width: 1080 });
   await open();
-  expect(app.mix().media[1]).toMatchObject({ assetId: "asset-b", missing: true });
+  expect(app.mix().media[1]).toMatchObject({
+    assetId: "asset-b",
+    missing: true,
+  });
 });
 
 test("from the cloud: the download shows its progress", async () => {
@@ -105,7 +121,8 @@ test("whatever is lost in between, the cuts are as before once all is back", asy
     world.assets = assets.filter(({ fileName }) => held.includes(fileName[0]!));
     await open();
     expect(times(app.mix())).toEqual(times(saved));
-    if (held) for (const cut of app.mix().cuts) expect(held).toContain(cut.mediaItemId);
+    if (held)
+      for (const cut of app.mix().cuts) expect(held).toContain(cut.mediaItemId);
   }
   world.assets = assets;
   await open();

@@ -12,7 +12,10 @@ test("the last draft is open at launch, and changes save themselves", async () =
   const { world, newer, app } = await withProjects();
   expect(app.mix()).toEqual(newer);
   app.editProject({ globalFilterId: "noir" });
-  await vi.waitUntil(() => savedIn(world, "newer").project.globalFilterId === "noir", 30_000);
+  await vi.waitUntil(
+    () => savedIn(world, "newer").project.globalFilterId === "noir",
+    30_000,
+  );
   expect((await launchIn(world)).mix()).toEqual(app.mix());
 });
 
@@ -71,7 +74,8 @@ test("damaged and newer projects are listed apart and left untouched", async () 
     "mix-dangling": JSON.stringify({ ...good, media: [] }),
     "mix-future": JSON.stringify({ formatVersion: 2, scenes: [] }),
   };
-  for (const [name, text] of Object.entries(bad)) world.documents.set(name, text);
+  for (const [name, text] of Object.entries(bad))
+    world.documents.set(name, text);
   world.files.add("kept:song-future");
 
   const app = await launchIn(world);
@@ -91,7 +95,9 @@ test("projects are renamed whether or not they are open", async () => {
   const { world, app } = await withProjects();
   await app.renameProject("older", "Beach");
   await app.renameProject("newer", "<b>Party</b> 🎉");
-  const names = (await launchIn(world)).listed().mixes.map((mix) => mix.project.name);
+  const names = (await launchIn(world))
+    .listed()
+    .mixes.map((mix) => mix.project.name);
   expect(names).toEqual(["<b>Party</b> 🎉", "Beach"]);
 });
 
@@ -100,7 +106,9 @@ test("a duplicate stands alone, and the song goes with the last project to use i
   await app.duplicateProject("newer");
   const { project, cuts } = app.listed().mixes[0]!;
   expect(project.name).toBe("newer copy");
-  expect(cuts).toEqual(newer.cuts.map((cut) => ({ ...cut, projectId: project.id })));
+  expect(cuts).toEqual(
+    newer.cuts.map((cut) => ({ ...cut, projectId: project.id })),
+  );
 
   await app.deleteProjects(["newer"]);
   expect(world.files).toContain("kept:song-newer");

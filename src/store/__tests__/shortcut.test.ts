@@ -21,26 +21,30 @@ test("from cold, the link starts a blank mix with the last used settings", async
   expect(app.listed().mixes).toHaveLength(1);
 });
 
-test.each(["beatcut://new-mix", "beatcut:///new-mix/", "beatcut://new-mix?feature=start"])(
-  "from warm, %s keeps the draft's unsaved change",
-  async (link) => {
-    const { world, app, onStarted } = await launchedBy(null);
-    app.editProject({ name: "Half done" });
-    world.openLink(link);
-    await app.flushSaves();
-    expect(onStarted).toHaveBeenCalledOnce();
-    expect(app.mix().project).toMatchObject(LAST_USED);
-    expect(savedIn(world, "draft").project.name).toBe("Half done");
-  },
-);
+test.each([
+  "beatcut://new-mix",
+  "beatcut:///new-mix/",
+  "beatcut://new-mix?feature=start",
+])("from warm, %s keeps the draft's unsaved change", async (link) => {
+  const { world, app, onStarted } = await launchedBy(null);
+  app.editProject({ name: "Half done" });
+  world.openLink(link);
+  await app.flushSaves();
+  expect(onStarted).toHaveBeenCalledOnce();
+  expect(app.mix().project).toMatchObject(LAST_USED);
+  expect(savedIn(world, "draft").project.name).toBe("Half done");
+});
 
-test.each(["beatcut://", "beatcut://new-mixer", "beatcut://new-mix/x", "other://new-mix", "%"])(
-  "%s does nothing",
-  async (link) => {
-    const { world, app, onStarted } = await launchedBy(link);
-    world.openLink(link);
-    await app.flushSaves();
-    expect(onStarted).not.toHaveBeenCalled();
-    expect(app.mix().project.id).toBe("draft");
-  },
-);
+test.each([
+  "beatcut://",
+  "beatcut://new-mixer",
+  "beatcut://new-mix/x",
+  "other://new-mix",
+  "%",
+])("%s does nothing", async (link) => {
+  const { world, app, onStarted } = await launchedBy(link);
+  world.openLink(link);
+  await app.flushSaves();
+  expect(onStarted).not.toHaveBeenCalled();
+  expect(app.mix().project.id).toBe("draft");
+});

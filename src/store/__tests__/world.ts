@@ -86,7 +86,11 @@ function standInFor(world: World) {
       await world.beforeFetch();
       world.fetched.push(id);
       files.add(`file:${id}`);
-      return { fileUri: `file:${id}`, width: held(id)?.width ?? 1920, height: 1080 };
+      return {
+        fileUri: `file:${id}`,
+        width: held(id)?.width ?? 1920,
+        height: 1080,
+      };
     },
   }));
 }
@@ -120,7 +124,11 @@ export async function launchIn(world: World) {
   };
 }
 
-const itemOf = (projectId: string, id: string, orderIndex: number): MediaItem => ({
+const itemOf = (
+  projectId: string,
+  id: string,
+  orderIndex: number,
+): MediaItem => ({
   id,
   projectId,
   assetId: `asset-${id}`,

@@ -2,11 +2,16 @@ import { expect, test } from "vitest";
 import { collectLicences } from "../collectLicences";
 
 const licences = collectLicences(".");
-const textOf = (name: string) => licences.find((each) => each.name === name)?.text;
+const textOf = (name: string) =>
+  licences.find((each) => each.name === name)?.text;
 
 test("a font comes with its own licence, and the AAC encoder with its notice", () => {
-  expect(textOf("@expo-google-fonts/space-grotesk")).toMatch(/SIL Open Font License/i);
-  expect(textOf("@mediabunny/aac-encoder")).toMatch(/FFmpeg.*Lesser General Public/);
+  expect(textOf("@expo-google-fonts/space-grotesk")).toMatch(
+    /SIL Open Font License/i,
+  );
+  expect(textOf("@mediabunny/aac-encoder")).toMatch(
+    /FFmpeg.*Lesser General Public/,
+  );
 });
 
 test("nothing that the app ships forbids selling it", () => {
