@@ -18,32 +18,28 @@ export function findCameraMove(before: Grid, now: Grid): CameraMove {
   const half = [halve(before), halve(now)] as const;
   const quarter = [halve(half[0]), halve(half[1])] as const;
   let move = searchShift(...quarter);
-  for (let i = 0; i < 3; i++) move = refine(...quarter, move, 1);
-  for (let i = 0; i < 3; i++) move = refine(...half, move, 1);
-  return refine(before, now, move, 2);
+  for (let i = 0; i < 3; i++) move = refine(...quarter, move);
+  for (let i = 0; i < 3; i++) move = refine(...half, move);
+  return move;
 }
 
 /** `before`, moved to lie over the present picture. NaN where it saw nothing. */
 export function followCamera(before: Grid, move: CameraMove): Float32Array {
-  const moved = new Float32Array(before.values.length);
-  const look = lookBack(before, move);
-  for (let y = 0, at = 0; y < before.height; y++)
-    for (let x = 0; x < before.width; x++) moved[at++] = look(x, y);
+  const { width, height } = before;
+  const [dx = 0, xx = 0, xy = 0, dy = 0, yx = 0, yy = 0] = move;
+  const side = Math.max(width, height);
+  const moved = new Float32Array(width * height);
+  for (let y = 0, at = 0; y < height; y++)
+    for (let x = 0; x < width; x++) {
+      const across = x - (width - 1) / 2;
+      const down = y - (height - 1) / 2;
+      moved[at++] = valueAt(
+        before,
+        x + dx * side + xx * across + xy * down,
+        y + dy * side + yx * across + yy * down,
+      );
+    }
   return moved;
-}
-
-function lookBack(
-  before: Grid,
-  [dx = 0, xx = 0, xy = 0, dy = 0, yx = 0, yy = 0]: CameraMove,
-): (x: number, y: number) => number {
-  const side = Math.max(before.width, before.height);
-  const [midX, midY] = [(before.width - 1) / 2, (before.height - 1) / 2];
-  return (x, y) =>
-    valueAt(
-      before,
-      x + dx * side + xx * (x - midX) + xy * (y - midY),
-      y + dy * side + yx * (x - midX) + yy * (y - midY),
-    );
 }
 
 function searchShift(before: Grid, now: Grid): CameraMove {
@@ -70,21 +66,20 @@ function searchShift(before: Grid, now: Grid): CameraMove {
   return [best.dx / side, 0, 0, best.dy / side, 0, 0];
 }
 
-/** One Gauss-Newton step, over every `skip`th cell. */
+/** One Gauss-Newton step. */
 function refine(
   before: Grid,
   { width, height, values }: Grid,
   move: CameraMove,
-  skip: number,
 ): CameraMove {
   const side = Math.max(width, height);
-  const look = lookBack(before, move);
-  const rows = Array.from({ length: TERMS }, () => new Float64Array(TERMS + 1));
-  const terms = new Float64Array(TERMS + 1);
-  for (let y = 1; y < height - 1; y += skip)
-    for (let x = 1; x < width - 1; x += skip) {
+  const expected = followCamera(before, move);
+  const terms = new Array<number>(TERMS + 1).fill(0);
+  const rows = terms.slice(1).map(() => [...terms]);
+  for (let y = 1; y < height - 1; y++)
+    for (let x = 1; x < width - 1; x++) {
       const at = y * width + x;
-      const miss = values[at]! - look(x, y);
+      const miss = values[at]! - expected[at]!;
       const slopeX = (values[at + 1]! - values[at - 1]!) / 2;
       const slopeY = (values[at + width]! - values[at - width]!) / 2;
       const steepness = slopeX * slopeX + slopeY * slopeY;
@@ -101,16 +96,19 @@ function refine(
       for (let i = 0; i < TERMS; i++) {
         const row = rows[i]!;
         const factor = weight * terms[i]!;
-        for (let j = 0; j <= TERMS; j++) row[j]! += factor * terms[j]!;
+        for (let j = i; j <= TERMS; j++) row[j]! += factor * terms[j]!;
       }
     }
-  // Damping keeps a blank picture solvable.
-  rows.forEach((row, i) => (row[i]! += 0.1 * side * side));
+  rows.forEach((row, i) => {
+    for (let j = 0; j < i; j++) row[j] = rows[j]![i]!;
+    // Damping keeps a blank picture solvable.
+    row[i]! += 0.1 * side * side;
+  });
   return solve(rows).map((change, i) => move[i]! + change);
 }
 
 /** Gauss-Jordan on a positive definite system; each row ends in its constant. */
-function solve(rows: Float64Array[]): number[] {
+function solve(rows: number[][]): number[] {
   rows.forEach((pivot, i) => {
     for (const row of rows) {
       if (row === pivot) continue;

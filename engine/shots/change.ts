@@ -22,7 +22,8 @@ export function changeBetween(before: Glance, now: Glance): Change {
   const motion = halve(differences(before.light, now.light, camera));
   now.tints.forEach((tint, i) =>
     differences(before.tints[i]!, tint, camera).values.forEach(
-      (difference, at) => (motion.values[at]! += (TINT_WEIGHT / 2) * difference),
+      (difference, at) =>
+        (motion.values[at]! += (TINT_WEIGHT / 2) * difference),
     ),
   );
   motion.values.forEach((difference, at) => {
@@ -39,7 +40,8 @@ function differences(before: Grid, now: Grid, camera: CameraMove): Grid {
   const edges = slopes(now).values;
   const result = emptyGrid(now);
   for (let at = 0; at < expected.length; at++) {
-    const miss = Math.abs(now.values[at]! - expected[at]!) - EDGE_SLACK * edges[at]!;
+    const miss =
+      Math.abs(now.values[at]! - expected[at]!) - EDGE_SLACK * edges[at]!;
     if (miss > 0) result.values[at] = miss;
   }
   return result;
@@ -47,6 +49,7 @@ function differences(before: Grid, now: Grid, camera: CameraMove): Grid {
 
 const LIGHT_BINS = 8;
 const TINT_BINS = 16;
+const PALETTE_STEP = 5;
 
 /** Shares of colours, spread over neighbouring bins so that drift moves little. */
 function palette({ light, tints }: Glance): Float32Array {
@@ -54,8 +57,8 @@ function palette({ light, tints }: Glance): Float32Array {
   let first = 0;
   for (const grid of [light, ...tints]) {
     const bins = grid === light ? LIGHT_BINS : TINT_BINS;
-    const share = 1 / (3 * grid.values.length);
-    for (let at = 0; at < grid.values.length; at++) {
+    const share = PALETTE_STEP / (3 * grid.values.length);
+    for (let at = 0; at < grid.values.length; at += PALETTE_STEP) {
       const place = (grid.values[at]! / 256) * bins;
       const bin = place | 0;
       shares[first + bin]! += share * (1 - place + bin);

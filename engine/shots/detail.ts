@@ -17,12 +17,15 @@ export function standoutDetail({ light, tints }: Glance): Grid {
   const detail = emptyGrid(edges);
   let most = FULL_DETAIL_LEVELS;
   for (let at = 0; at < detail.values.length; at++) {
-    const standout = apart[0]![at]! + TINT_WEIGHT * (apart[1]![at]! + apart[2]![at]!);
+    const standout =
+      apart[0]![at]! + TINT_WEIGHT * (apart[1]![at]! + apart[2]![at]!);
     const texture = Math.min(1, edges.values[at]! / FULL_DETAIL_LEVELS);
     detail.values[at] = standout * (0.5 + 0.5 * texture);
     most = Math.max(most, detail.values[at]!);
   }
-  detail.values.forEach((value, at) => (detail.values[at] = (value / most) ** 2));
+  detail.values.forEach(
+    (value, at) => (detail.values[at] = (value / most) ** 2),
+  );
   return detail;
 }
 

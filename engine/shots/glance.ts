@@ -19,17 +19,17 @@ export interface Glance {
   sharpness: number;
 }
 
-const GRID_SIDE = 96;
-/** Each cell is the mean of this many pixels squared. */
+const GRID_SIDE = 72;
+/** Each cell is the mean of three by three pixels. */
 const TAPS = 3;
 
 /** Blur finer than one part in this many of the picture's length is not seen. */
 export const SHARPNESS_SIDE = 480;
-const SHARPNESS_LINES = 24;
+const SHARPNESS_LINES = 16;
 /** Steps this small are the sensor's noise. */
 const NOISE_LEVELS = 3;
 /** `edgeRatio` of a picture without fine detail, and of one with crisp edges. */
-const [BLURRED, CRISP] = [0.05, 0.2];
+const [BLURRED, CRISP] = [0.05, 0.3];
 
 export function glanceAt(light: Plane, tints: [Plane, Plane]): Glance {
   const scale = GRID_SIDE / Math.max(light.width, light.height);
@@ -50,29 +50,37 @@ export function glanceAt(light: Plane, tints: [Plane, Plane]): Glance {
 function shrink(plane: Plane, size: Size): Grid {
   const { bytes, offset, stride, step } = plane;
   const grid = emptyGrid(size);
-  const taps = (cells: number, pixels: number, apart: number): Int32Array =>
-    Int32Array.from(
-      { length: cells * TAPS },
-      (_, i) => Math.floor(((i + 0.5) * pixels) / (cells * TAPS)) * apart,
-    );
   const columns = taps(size.width, plane.width, step);
-  taps(size.height, plane.height, stride).forEach((row, tap) => {
-    const first = Math.floor(tap / TAPS) * size.width;
-    for (let x = 0, column = 0; x < size.width; x++) {
-      let sum = 0;
-      for (let i = 0; i < TAPS; i++)
-        sum += bytes[offset + row + columns[column++]!]!;
-      grid.values[first + x]! += sum / TAPS ** 2;
-    }
-  });
+  const rows = taps(size.height, plane.height, stride);
+  for (let tap = 0; tap < rows.length; tap++) {
+    const row = offset + rows[tap]!;
+    let cell = Math.floor(tap / TAPS) * size.width;
+    for (let i = 0; i < columns.length; i += TAPS)
+      grid.values[cell++]! +=
+        (bytes[row + columns[i]!]! +
+          bytes[row + columns[i + 1]!]! +
+          bytes[row + columns[i + 2]!]!) /
+        (TAPS * TAPS);
+  }
   return grid;
+}
+
+/** Evenly spread byte offsets along one axis. */
+function taps(cells: number, pixels: number, apart: number): Int32Array {
+  const offsets = new Int32Array(cells * TAPS);
+  for (let i = 0; i < offsets.length; i++)
+    offsets[i] = Math.floor(((i + 0.5) * pixels) / offsets.length) * apart;
+  return offsets;
 }
 
 /** The softer of the two directions counts, as motion blurs only one. */
 function sharpnessOf(plane: Plane): number {
   const { width, height, stride, step } = plane;
   const turned = { width: height, height: width, stride: step, step: stride };
-  const [across, down] = [edgeEnergy(plane), edgeEnergy({ ...plane, ...turned })];
+  const [across, down] = [
+    edgeEnergy(plane),
+    edgeEnergy({ ...plane, ...turned }),
+  ];
   // A direction without edges borrows from the other, so stripes are sharp.
   const edgeRatio = (own: EdgeEnergy, other: EdgeEnergy): number =>
     (own.fine + 0.05 * other.fine) / (own.broad + 0.05 * other.broad + 1);
@@ -95,7 +103,11 @@ function edgeEnergy(plane: Plane): EdgeEnergy {
   for (let line = 0; line < SHARPNESS_LINES; line++) {
     const row = Math.floor(((line + 0.5) * height) / SHARPNESS_LINES);
     const start = offset + row * stride;
-    for (let at = start; at < start + (width - 4 * pixels) * step; at += apart) {
+    for (
+      let at = start;
+      at < start + (width - 4 * pixels) * step;
+      at += apart
+    ) {
       const near = Math.abs(bytes[at + apart]! - bytes[at]!) - NOISE_LEVELS;
       const far = Math.abs(bytes[at + 4 * apart]! - bytes[at]!) - NOISE_LEVELS;
       if (near > 0) fine += near * near;

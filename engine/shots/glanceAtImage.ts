@@ -12,7 +12,10 @@ export class FrameReader {
   async glanceAt(frame: VideoFrame): Promise<Glance> {
     const { format, visibleRect } = frame;
     const { width, height } = visibleRect!;
-    if ((format !== "I420" && format !== "NV12") || width * height > MOST_COPIED_PIXELS)
+    if (
+      (format !== "I420" && format !== "NV12") ||
+      width * height > MOST_COPIED_PIXELS
+    )
       return glanceAtImage(frame, { width, height });
     if (this.bytes.length < frame.allocationSize())
       this.bytes = new Uint8Array(frame.allocationSize());

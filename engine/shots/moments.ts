@@ -2,7 +2,7 @@ import { clamp } from "@/mix/math";
 import { average } from "@/mix/plan/lists";
 import type { Moment } from "@/mix/schema/survey";
 import type { Reading } from "./reading";
-import { followSubject } from "./subject";
+import { followSubject, type Place } from "./subject";
 
 /** How the stored picture is shown: turned clockwise, then mirrored. */
 export interface Orientation {
@@ -18,16 +18,24 @@ const [LIVELY_SHARE, LIVELY_PAN] = [0.06, 0.6];
 const EDIT_JUMP = 0.12;
 
 /** Turns a clip's stretches, each in order of time, into its moments. */
-export function momentsOf(stretches: Reading[][], orientation: Orientation): Moment[] {
+export function momentsOf(
+  stretches: Reading[][],
+  orientation: Orientation,
+): Moment[] {
   const levels = stretches.flat().map(({ sharpness }) => sharpness);
-  const usualSharpness = levels.sort((a, b) => a - b)[Math.floor(levels.length * 0.8)]!;
+  const usualSharpness = levels.sort((a, b) => a - b)[
+    Math.floor(levels.length * 0.8)
+  ]!;
   return stretches
     .flatMap((stretch) =>
       splitAtEdits(stretch).flatMap((shot, shotIndex) => {
         const [xs, ys] = [followSubject(shot, "x"), followSubject(shot, "y")];
         return shot.map((reading, i) => ({
           t: reading.t,
-          quality: qualityAt(shot, i, usualSharpness),
+          quality:
+            qualityAt(shot, i, usualSharpness) *
+            inView(xs[i]!) *
+            inView(ys[i]!),
           liveliness: livelinessAt(shot, i, xs[i]!.certainty),
           ...upright(xs[i]!.at, ys[i]!.at, orientation),
           certainty: (xs[i]!.certainty + ys[i]!.certainty) / 2,
@@ -60,7 +68,11 @@ function splitAtEdits(stretch: Reading[]): Reading[][] {
   return shots;
 }
 
-function qualityAt(shot: Reading[], index: number, usualSharpness: number): number {
+function qualityAt(
+  shot: Reading[],
+  index: number,
+  usualSharpness: number,
+): number {
   const { exposure, sharpness, change } = shot[index]!;
   const next = shot[index + 1]?.change;
   const jolt =
@@ -73,12 +85,22 @@ function qualityAt(shot: Reading[], index: number, usualSharpness: number): numb
   return exposure * (0.1 + 0.9 * focus) * steadiness;
 }
 
+/** A subject at the very edge of the picture is likely to be cut off. */
+const inView = ({ at, certainty }: Place): number =>
+  1 - 0.5 * certainty * clamp((Math.abs(at - 0.5) - 0.28) / 0.12, 0, 1);
+
 /** A subject's own movement counts most; the camera's a little. */
-function livelinessAt(shot: Reading[], index: number, certainty: number): number {
+function livelinessAt(
+  shot: Reading[],
+  index: number,
+  certainty: number,
+): number {
   const levels = shot.slice(index, index + 2).flatMap(({ change }) => {
     if (!change) return [];
     const speed = Math.hypot(change.pan.x, change.pan.y);
-    return (change.moved / LIVELY_SHARE) * (0.5 + certainty) + speed / LIVELY_PAN;
+    return (
+      (change.moved / LIVELY_SHARE) * (0.5 + certainty) + speed / LIVELY_PAN
+    );
   });
   const level = average(levels);
   return level / (level + 1);

@@ -39,7 +39,11 @@ export function followSubject(shot: Reading[], axis: "x" | "y"): Place[] {
 }
 
 /** Sums to at most 1. Motion on both sides of a reading centres on its subject. */
-function evidenceAt(shot: Reading[], index: number, axis: "x" | "y"): Float32Array {
+function evidenceAt(
+  shot: Reading[],
+  index: number,
+  axis: "x" | "y",
+): Float32Array {
   const detail = shot[index]!.detail[axis];
   const changes = shot
     .slice(Math.max(1, index), index + 2)
@@ -55,7 +59,8 @@ function evidenceAt(shot: Reading[], index: number, axis: "x" | "y"): Float32Arr
   };
   const still = shares(aboveFloor(detail), 1e-4);
   return shares(motion, TELLING_MOTION).map(
-    (share, cell) => (share + DETAIL_WEIGHT * still[cell]!) / (1 + DETAIL_WEIGHT),
+    (share, cell) =>
+      (share + DETAIL_WEIGHT * still[cell]!) / (1 + DETAIL_WEIGHT),
   );
 }
 
@@ -73,7 +78,11 @@ function gather(
   const reach = REACH * profile.length;
   const last = Math.min(profile.length - 1, around + reach);
   let [mass, moment] = [1e-6, 1e-6 * ((profile.length - 1) / 2)];
-  for (let cell = Math.max(0, Math.ceil(around - reach)); cell <= last; cell++) {
+  for (
+    let cell = Math.max(0, Math.ceil(around - reach));
+    cell <= last;
+    cell++
+  ) {
     const weight = profile[cell]! * (1 - ((cell - around) / reach) ** 4);
     mass += weight;
     moment += weight * cell;

@@ -1,7 +1,9 @@
 import { create } from "zustand";
-import { Fault } from "@/mix/fault";
+import { asFault, Fault } from "@/mix/fault";
+import { shortlist } from "@/mix/plan/cast";
+import { reframeCuts } from "@/mix/plan/reframeCuts";
 import { mixLengthSec } from "@/mix/plan/songWindow";
-import type { Mix } from "@/mix/schema/mix";
+import type { Mix, Project } from "@/mix/schema/mix";
 import type { Tier } from "@/mix/tiers";
 import { plannedMix, studyMix, type Study } from "@/services/engine/analyseMix";
 import { engine } from "@/services/engine/engine";
@@ -12,40 +14,65 @@ import { newSeed, useMixStore } from "./mixStore";
 interface PlanningState {
   /** The latest study, and the `subjectOf` the mix that it was made for. */
   study: (Study & { subject: string }) | null;
+  /** Why the latest `recut` failed. */
+  problem: string | null;
 }
 
-export const usePlanningStore = create<PlanningState>(() => ({ study: null }));
+export const usePlanningStore = create<PlanningState>(() => ({
+  study: null,
+  problem: null,
+}));
 
 /** A study holds for as long as this stays the same. */
 const subjectOf = (mix: Mix, tier: Tier): string =>
   JSON.stringify([
-    tier,
     mix.song?.id,
     mixLengthSec(mix, tier),
-    mix.media.map(({ id, fileUri, missing }) => [id, fileUri, missing]),
+    shortlist(mix, tier).map(({ id, fileUri }) => [id, fileUri]),
   ]);
 
-/**
- * Cuts the open mix anew, as its settings now stand. The engine is asked only
- * when the song, the items or the length have changed.
- */
-export async function replan(transfer?: Transfer): Promise<void> {
-  const { mix, edit } = useMixStore.getState();
+/** Asks the engine only when the song, the items or the length have changed. */
+async function editWithStudy(
+  cut: (mix: Mix, study: Study, tier: Tier) => Mix,
+  change: Partial<Project>,
+  transfer?: Transfer,
+): Promise<void> {
+  const { mix: open, edit } = useMixStore.getState();
+  const mix = { ...open, project: { ...open.project, ...change } };
   const tier = currentTier();
   const subject = subjectOf(mix, tier);
   const { study } = usePlanningStore.getState();
-  if (study?.subject === subject)
-    return edit(() => plannedMix(mix, study, tier));
+  if (study?.subject === subject) return edit(() => cut(mix, study, tier));
 
   const fresh = await studyMix(engine, mix, tier, transfer);
   if (useMixStore.getState().mix.project.id !== mix.project.id)
     throw new Fault("cancelled", "Cancelled.");
   usePlanningStore.setState({ study: { ...fresh, subject } });
   // The person may have changed the mix in the meantime.
-  return replan(transfer);
+  return editWithStudy(cut, change, transfer);
 }
 
-export function shuffle(): Promise<void> {
-  useMixStore.getState().editProject({ seed: newSeed() });
-  return replan();
+/** Cuts the open mix anew, as its settings now stand. */
+export const replan = (transfer?: Transfer): Promise<void> =>
+  editWithStudy(plannedMix, {}, transfer);
+
+/** Keeps every cut, and aims its crop anew for the present format. */
+export const reframe = (transfer?: Transfer): Promise<void> =>
+  editWithStudy(
+    (mix, { surveys }) => ({ ...mix, cuts: reframeCuts(mix, surveys) }),
+    {},
+    transfer,
+  );
+
+/** Changes the project and its cuts in one step, so the preview loads once. */
+export async function recut(change: Partial<Project>): Promise<void> {
+  usePlanningStore.setState({ problem: null });
+  try {
+    await editWithStudy(plannedMix, change);
+  } catch (error) {
+    const { code, message } = asFault(error);
+    if (code !== "cancelled") usePlanningStore.setState({ problem: message });
+  }
 }
+
+export const shuffle = (): Promise<void> => recut({ seed: newSeed() });

@@ -34,7 +34,8 @@ export function strictDealer(items: MediaItem[], slots: Slot[]): Dealer {
 
 /**
  * Rounds in which every item plays once. Within a round, chance decides, but
- * leans to lively items in drops and to clips that can fill their slot.
+ * leans to items that have been surveyed, to lively ones in drops, and to clips
+ * that can fill their slot.
  */
 export function shuffledDealer(
   items: MediaItem[],
@@ -53,6 +54,7 @@ export function shuffledDealer(
       const since = dealt.length - (lastDealt.get(each) ?? -Infinity);
       return (
         random() +
+        (surveys[each.id] ? 6 : 0) +
         3 * wish * ranks.get(each)! +
         (covers(each, frames.at(-1)! - frames[0]!) ? 2 : 0) -
         (since <= items.length / 2 ? 2 : 0)

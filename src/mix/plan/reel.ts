@@ -1,19 +1,16 @@
 import { clamp } from "../math";
 import type { MediaItem } from "../schema/media";
 import type { Moment, Survey } from "../schema/survey";
+import { withGuesses } from "./guesses";
 import { firstFrom } from "./lists";
 
 /** What each flaw costs, where a flawless stretch is worth 1. */
-const COST = { ownCut: 0.7, fumble: 0.3, unseen: 0.35, reuse: 0.4 };
+const COST = { ownCut: 0.7, fumble: 0.3, reuse: 0.4 };
 const LIVELINESS_WORTH = 0.35;
 /** A transition shows this much on either side of a shot, in seconds. */
 const HANDLE_SEC = 0.2;
 /** People start and stop a recording with a wobble of about this length. */
 const FUMBLE_SEC = 0.7;
-/** Each moment speaks for this much of what follows it. */
-const SEEN_SEC = 0.5;
-const BLIND_STEP_SEC = 0.2;
-const MOST_BLIND_MOMENTS = 300;
 
 /** One clip's footage: what each stretch is worth, and what has been used. */
 export class Reel {
@@ -26,7 +23,7 @@ export class Reel {
     readonly item: MediaItem,
     survey: Survey | undefined,
   ) {
-    this.moments = survey?.moments.length ? survey.moments : blindMoments(item);
+    this.moments = withGuesses(survey?.moments ?? [], item.durationSec);
     this.times = this.moments.map(({ t }) => t);
     this.uses = this.times.map(() => 0);
   }
@@ -45,13 +42,9 @@ export class Reel {
       worst = Math.min(worst, this.moments[i]!.quality);
     }
     // What lies between two moments may be as bad as the worse of them.
-    const next = this.moments[to];
-    if (next && next.t - this.times[to - 1]! < SEEN_SEC)
-      worst = Math.min(worst, next.quality);
-    const unseenSec = inSec + lengthSec - this.times[to - 1]! - SEEN_SEC;
+    worst = Math.min(worst, this.moments[to]?.quality ?? 1);
     return (
       (sum / (to - from) + worst) / 2 -
-      COST.unseen * clamp((2 * unseenSec) / lengthSec, 0, 1) -
       COST.fumble * this.fumble(inSec, lengthSec) -
       (this.holdsOwnCut(inSec, lengthSec) ? COST.ownCut : 0)
     );
@@ -97,17 +90,4 @@ export class Reel {
     const margin = Math.min(inSec, durationSec - inSec - lengthSec);
     return 1 - clamp(margin / Math.min(FUMBLE_SEC, durationSec / 8), 0, 1) || 0;
   }
-}
-
-function blindMoments({ durationSec }: MediaItem): Moment[] {
-  const step = Math.max(BLIND_STEP_SEC, durationSec / MOST_BLIND_MOMENTS);
-  return Array.from({ length: Math.ceil(durationSec / step) || 1 }, (_, i) => ({
-    t: i * step,
-    quality: 1,
-    liveliness: 0,
-    x: 0.5,
-    y: 0.5,
-    certainty: 0,
-    opensShot: false,
-  }));
 }

@@ -1,6 +1,6 @@
 import { Fault } from "@/mix/fault";
 import { carryPulse } from "@/mix/plan/carryPulse";
-import { usableItems, withinTier } from "@/mix/plan/cast";
+import { shortlist } from "@/mix/plan/cast";
 import { planMix } from "@/mix/plan/planMix";
 import { mixLengthSec } from "@/mix/plan/songWindow";
 import type { MediaItem } from "@/mix/schema/media";
@@ -31,7 +31,7 @@ export async function studyMix(
   { signal, onProgress }: Transfer = {},
 ): Promise<Study> {
   const { song } = mix;
-  const items = withinTier(usableItems(mix.media, {}), tier);
+  const items = shortlist(mix, tier);
   if (!song) throw new Fault("missing", "Choose a song first.");
   if (items.length === 0)
     throw new Fault("missing", "The mix has no clip or photo to show.");

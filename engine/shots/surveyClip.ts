@@ -1,0 +1,86 @@
+import type { EncodedPacket } from "mediabunny";
+import type { MediaItem } from "@/mix/schema/media";
+import type { Moment } from "@/mix/schema/survey";
+import { openClip, timestampOf, type Clip } from "../media/clip";
+import { claimDecoder, frameAt } from "../media/clipFrames";
+import { damaged } from "../media/faults";
+import { sizeOf } from "../media/fileBytes";
+import type { Job } from "../media/job";
+import { secondsToSee } from "./budget";
+import { momentsOf } from "./moments";
+import { sampleClip, type Footage } from "./sampleClip";
+import { Skimmer } from "./skimmer";
+
+/** Enough packets to tell the frame rate. */
+const RATE_PACKETS = 20;
+
+/** `shareSec` is how much of the mix the clip is likely to fill. */
+export async function surveyClip(
+  item: MediaItem,
+  shareSec: number,
+  job: Job,
+): Promise<Moment[]> {
+  const clip = await openClip(item.id);
+  try {
+    return await skim(clip, item, shareSec, job);
+  } catch {
+    job.signal.throwIfAborted();
+    // A decoder may refuse to skim a clip that it plays. That one is cut blind.
+    for (const sourceSec of [0, item.durationSec / 2, item.durationSec])
+      (await frameAt(item.id, sourceSec)).close();
+    return [];
+  }
+}
+
+async function skim(
+  clip: Clip,
+  { id, width, height, durationSec }: MediaItem,
+  shareSec: number,
+  job: Job,
+): Promise<Moment[]> {
+  const { track } = clip;
+  const { averagePacketRate } = await track.computePacketStats(RATE_PACKETS);
+  const wantedSec = secondsToSee(shareSec, {
+    pixelsASecond: width * height * averagePacketRate,
+    bytesASecond: (await sizeOf(id)) / durationSec,
+  });
+  const footage = await footageOf(clip, durationSec, job.signal);
+  const release = await claimDecoder();
+  const stretches = await sampleClip(footage, wantedSec, job.report).finally(
+    release,
+  );
+  if (stretches.length === 0) throw damaged("clip");
+  return momentsOf(stretches, {
+    rotation: await track.getRotation(),
+    isFlipped: await track.getFlip(),
+  });
+}
+
+async function footageOf(
+  clip: Clip,
+  durationSec: number,
+  signal: AbortSignal,
+): Promise<Footage> {
+  const skimmer = new Skimmer(
+    clip,
+    (await clip.track.getDecoderConfig())!,
+    signal,
+  );
+  const keyAt = async (
+    t: number,
+    metadataOnly: boolean,
+  ): Promise<EncodedPacket> => {
+    const options = { metadataOnly, verifyKeyPackets: !metadataOnly };
+    const key = await clip.packets.getKeyPacket(timestampOf(clip, t), options);
+    if (!key) throw damaged("clip");
+    return key;
+  };
+  return {
+    durationSec,
+    keyBefore: async (t) =>
+      Math.max(0, (await keyAt(t, true)).timestamp - clip.originSec),
+    async *glancesFrom(key) {
+      yield* skimmer.glancesFrom(await keyAt(key, false));
+    },
+  };
+}
