@@ -9,6 +9,7 @@ import { forgetBytes } from "./media/fileBytes";
 import { probeMedia } from "./media/probeMedia";
 import { thumbnail } from "./media/thumbnail";
 import { Player } from "./playback/player";
+import { forgetSurvey, surveyMedia } from "./shots/surveyMedia";
 
 const player = new Player();
 
@@ -24,12 +25,13 @@ serve({
   async forget(file) {
     forgetClip(file);
     forgetBytes(file);
+    forgetSurvey(file);
     player.forget(file);
   },
 
   analyseSong: (id, file) => runJob(id, (job) => analyseSong(job, file)),
   surveyMedia: (id, media, mixSec) =>
-    runJob(id, (job) => player.standAside(() => Promise.resolve({}))),
+    runJob(id, (job) => player.standAside(() => surveyMedia(job, media, mixSec))),
   exportMix: (id, scene, labels, target) =>
     runJob(id, (job) =>
       player.standAside(() => exportMix(job, scene, labels, target)),
