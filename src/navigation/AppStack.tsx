@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { AnalysisScreen } from "@/screens/Analysis/AnalysisScreen";
 import { useIsPhone } from "@/hooks/useIsPhone";
 import { EditorScreen } from "@/screens/Editor/EditorScreen";
 import { ExportScreen } from "@/screens/Export/ExportScreen";
@@ -28,6 +29,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="MediaPicker" component={MediaPickerScreen} />
       <Stack.Screen name="SongPicker" component={SongPickerScreen} />
       <Stack.Screen name="Options" component={OptionsScreen} />
+      <Stack.Screen name="Analysis" component={AnalysisScreen} />
       <Stack.Screen name="Preview" component={PreviewScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen

@@ -11,7 +11,7 @@ import { phraseBar } from "./songWindow";
 export const HARD_CUT = "cut";
 
 /** These melt one picture into the next, which would blunt a drop. */
-const SOFT_IDS = ["fade", "dissolve", "blur"];
+const SOFT_IDS = ["fade", "defocus", "light-leak", "melt", "ripple", "bloom"];
 
 /** How strongly the music turns on a beat. */
 const TURN = { section: 4, phrase: 3, halfPhrase: 2, bar: 1, none: 0 };

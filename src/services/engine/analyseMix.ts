@@ -2,6 +2,7 @@ import { Fault } from "@/mix/fault";
 import { carryPulse } from "@/mix/plan/carryPulse";
 import { shortlist } from "@/mix/plan/cast";
 import { planMix } from "@/mix/plan/planMix";
+import type { SkippedItem } from "@/mix/plan/planNotes";
 import { mixLengthSec } from "@/mix/plan/songWindow";
 import type { MediaItem } from "@/mix/schema/media";
 import type { Mix } from "@/mix/schema/mix";
@@ -10,11 +11,6 @@ import type { Surveys } from "@/mix/schema/survey";
 import type { Tier } from "@/mix/tiers";
 import type { Transfer } from "../library/types";
 import type { EngineClient } from "./engineClient";
-
-export interface SkippedItem {
-  item: MediaItem;
-  reason: string;
-}
 
 /** What the engine finds out, from which any number of plans can be made. */
 export interface Study {
