@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/Chip";
+import { SongWindow } from "@/components/song/SongWindow";
 import { Tabs } from "@/components/Tabs";
 import { clamp } from "@/mix/math";
 import { shuffle } from "@/store/planning";
@@ -19,7 +20,9 @@ export function PreviewPanel(): ReactElement {
         <Tabs names={TABS} current={tab} onChange={setTab} />
         <Chip label="Shuffle" icon="shuffle-variant" onPress={shuffle} />
       </View>
-      <View role="tabpanel" aria-label={tab} style={{ height }}></View>
+      <View role="tabpanel" aria-label={tab} style={{ height }}>
+        {tab === "Music" && <SongWindow />}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Chip } from "@/components/Chip";
 import { Screen } from "@/components/Screen";
+import { PlanNotices } from "@/components/song/PlanNotices";
 import { Stage } from "@/components/Stage/Stage";
 import { Transport } from "@/components/Transport/Transport";
 import { PreviewPanel } from "./PreviewPanel";
@@ -28,6 +29,7 @@ export function PreviewScreen(): ReactElement {
         </>
       }
     >
+      <PlanNotices />
       <Stage></Stage>
       <Transport />
       <PreviewPanel />
