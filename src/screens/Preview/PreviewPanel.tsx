@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/Chip";
+import { LabelPanel } from "@/components/labels/LabelPanel";
 import { SongWindow } from "@/components/song/SongWindow";
 import { Tabs } from "@/components/Tabs";
 import { clamp } from "@/mix/math";
@@ -21,6 +22,7 @@ export function PreviewPanel(): ReactElement {
         <Chip label="Shuffle" icon="shuffle-variant" onPress={shuffle} />
       </View>
       <View role="tabpanel" aria-label={tab} style={{ height }}>
+        {tab === "Labels" && <LabelPanel />}
         {tab === "Music" && <SongWindow />}
       </View>
     </View>

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { Chip } from "@/components/Chip";
+import { LabelCard } from "@/components/labels/LabelCard";
+import { LabelLayer } from "@/components/labels/LabelLayer";
 import { Screen } from "@/components/Screen";
 import { PlanNotices } from "@/components/song/PlanNotices";
 import { Stage } from "@/components/Stage/Stage";
@@ -30,9 +32,12 @@ export function PreviewScreen(): ReactElement {
       }
     >
       <PlanNotices />
-      <Stage></Stage>
+      <Stage>
+        <LabelLayer />
+      </Stage>
       <Transport />
       <PreviewPanel />
+      <LabelCard />
     </Screen>
   );
 }
