@@ -2,6 +2,7 @@ import { analyseSong } from "./audio/analyseSong";
 import { probeSong } from "./audio/song";
 import { serve } from "./bridge/host";
 import { decodableCodecs, encodableResolutions } from "./device/codecs";
+import { showsHdr } from "./device/hdrTest";
 import { exportMix } from "./export/exportMix";
 import { cancelJob, runJob } from "./jobs/jobs";
 import { forgetClip } from "./media/clip";
@@ -17,7 +18,7 @@ serve({
   checkDevice: async () => ({
     decodes: await decodableCodecs(),
     resolutions: await encodableResolutions(),
-    showsHdr: false,
+    showsHdr: await showsHdr(),
   }),
   probeMedia,
   probeSong,

@@ -162,7 +162,12 @@ export class Player {
       );
     }
     const deck = {
-      ...{ scene, reel, screen, clock, readAhead, soundtrack },
+      scene,
+      reel,
+      screen,
+      clock,
+      readAhead,
+      soundtrack,
       loops: () => this.loops,
       onPlayhead: (playhead: Playhead) => this.tell(playhead),
     };

@@ -86,7 +86,7 @@ export class Playing {
     await screen.draw(scene, frame, description, pictures);
     this.signal.throwIfAborted();
     this.frame = frame;
-    onPlayhead({ frame, status: "playing" });
+    if (lag === 0) onPlayhead({ frame, status: "playing" });
 
     const cut = description.shots[0]?.cut;
     if (cut !== this.fetchedFrom)

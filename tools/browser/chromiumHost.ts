@@ -1,20 +1,23 @@
-import { chromium, type Page } from "playwright-core";
+import { chromium, type Browser, type Page } from "playwright-core";
 import type { BrowserHost, PageRequest } from "./browserHost";
 import { findChromium } from "./findChromium";
 
-export const CHROMIUM_FLAGS = [
+const FLAGS = [
   "--enable-unsafe-swiftshader",
   // What the phones' WebView gets from mediaPlaybackRequiresUserAction.
   "--autoplay-policy=no-user-gesture-required",
 ];
 
-export const chromiumHost: BrowserHost = async (request) => {
-  const browser = await chromium.launch({
+export const launchChromium = (): Promise<Browser> =>
+  chromium.launch({
     executablePath: findChromium(),
-    args: CHROMIUM_FLAGS,
+    args: FLAGS,
     handleSIGINT: false,
     handleSIGTERM: false,
   });
+
+export const chromiumHost: BrowserHost = async (request) => {
+  const browser = await launchChromium();
   try {
     await hostInPage(await browser.newPage(), request);
   } catch (error) {

@@ -5,6 +5,7 @@ import { totalFrames } from "@/mix/scene";
 import type { EngineClient } from "@/services/engine/engineClient";
 import type { FileWriter } from "@/services/files/types";
 import { createDiskFile } from "../browser/diskFiles";
+import { exportTo } from "../browser/exportTo";
 import { readArguments, type MixArguments } from "./mixArguments";
 import { parseSettings, readSettings } from "./mixSettings";
 import { planFiles, type PlannedFiles } from "./planFiles";
@@ -29,13 +30,7 @@ runTool(async (signal) => {
       if (planFile) await planFile.write(0, planJson(planned));
       if (wanted.stills)
         await writeStills(client, planned, wanted.stills, create);
-      const { scene, labels } = planned;
-      await client.writeFile(movieFile, (target) =>
-        client.runJob(
-          (job) => client.api.exportMix(job, scene, labels, target),
-          { signal },
-        ),
-      );
+      await exportTo(client, movieFile, planned, { signal });
     });
   });
 });
