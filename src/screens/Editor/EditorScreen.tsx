@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/Chip";
+import { LabelCard } from "@/components/labels/LabelCard";
+import { LabelLayer } from "@/components/labels/LabelLayer";
 import { Screen } from "@/components/Screen";
 import { Stage } from "@/components/Stage/Stage";
 import { Transport } from "@/components/Transport/Transport";
@@ -10,7 +12,7 @@ import { useMixStore } from "@/store/mixStore";
 import { colours } from "@/theme/colours";
 import { radius } from "@/theme/theme";
 import { CutSheet } from "./CutSheet";
-import { MixPanel, type MixTab } from "./MixPanel";
+import { MixPanel } from "./MixPanel";
 import { Timeline } from "./Timeline";
 import { UpdateStatus } from "./UpdateStatus";
 import { useEditor } from "./useEditor";
@@ -19,9 +21,8 @@ import { useUpdate } from "./useUpdate";
 export function EditorScreen(): ReactElement | null {
   const { navigate } = useNavigation();
   const name = useMixStore((state) => state.mix.project.name);
-  const { scene, selected, select, deselect } = useEditor();
+  const { scene, selected, select, deselect, tab, setTab } = useEditor();
   const update = useUpdate();
-  const [tab, setTab] = useState<MixTab>("Labels");
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   if (!scene) return null;
@@ -49,7 +50,7 @@ export function EditorScreen(): ReactElement | null {
     <Screen title={name} wide actions={actions}>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={styles.fill}>
-          <Stage />
+          <Stage><LabelLayer /></Stage>
           {update.state.phase === "idle" ? (
             <Transport />
           ) : (
@@ -65,6 +66,7 @@ export function EditorScreen(): ReactElement | null {
           )}
         </View>
       </View>
+<LabelCard />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { LabelPanel } from "@/components/labels/LabelPanel";
 import { Tabs } from "@/components/Tabs";
 import { colours } from "@/theme/colours";
 import { space } from "@/theme/theme";
@@ -26,6 +27,7 @@ export function MixPanel({
         <Tabs names={TABS} current={tab} onChange={onTab} />
       </View>
       <View role="tabpanel" aria-label={tab} style={styles.body}>
+        {tab === "Labels" && <LabelPanel />}
         {tab === "Format" && <FormatPanel onFrameChanged={onFrameChanged} />}
       </View>
     </>

@@ -1,9 +1,11 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { useSelectedLabel } from "@/components/labels/useLabels";
 import { useScene } from "@/hooks/useScene";
 import type { Scene } from "@/mix/scene";
 import type { Cut } from "@/mix/schema/cut";
 import { toFrame } from "@/mix/time";
 import { playback } from "@/store/playbackStore";
+import type { MixTab } from "./MixPanel";
 
 interface Editor {
   scene: Scene | null;
@@ -11,11 +13,23 @@ interface Editor {
   selected: Cut | undefined;
   select(cut: Cut): void;
   deselect(): void;
+  tab: MixTab;
+  setTab(tab: MixTab): void;
 }
 
 export function useEditor(): Editor {
   const scene = useScene();
   const [selectedId, setSelectedId] = useState<string>();
+  const [tab, setTab] = useState<MixTab>("Labels");
+
+  // A label that is tapped on the picture brings its panel to the front.
+  const labelId = useSelectedLabel()?.id;
+  useEffect(() => {
+    if (!labelId) return;
+    setSelectedId(undefined);
+    setTab("Labels");
+  }, [labelId]);
+
   const select = useCallback((cut: Cut) => {
     setSelectedId(cut.id);
     void playback.pause();
@@ -26,6 +40,8 @@ export function useEditor(): Editor {
     scene,
     selected: scene?.cuts.find(({ id }) => id === selectedId),
     select,
+    tab,
+    setTab,
     deselect: () => setSelectedId(undefined),
   };
 }
