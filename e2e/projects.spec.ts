@@ -1,7 +1,13 @@
 import { colourPhoto } from "../tools/fixtures/clips";
 import { clickSong } from "../tools/fixtures/songs";
 import { expect, openApp, test } from "./support/app";
-import { choice, cutTile, goHome, openEditor, savedMixes } from "./support/editor";
+import {
+  choice,
+  cutTile,
+  goHome,
+  openEditor,
+  savedMixes,
+} from "./support/editor";
 import { makeMix, prepareMix, waitForPreview } from "./support/flow";
 import { button } from "./support/preview";
 
@@ -10,7 +16,9 @@ const recipe = () => ({
   song: clickSong({ seconds: 5 }),
 });
 
-test("Upgrade waits for a slow store, offers a retry, and keeps the work", async ({ page }) => {
+test("Upgrade waits for a slow store, offers a retry, and keeps the work", async ({
+  page,
+}) => {
   await openApp(page, { store: { outcome: "offline" } });
   await prepareMix(page, { ...recipe(), options: ["Whole frame"] });
   await button(page, "Save this look, locked").click();
@@ -49,7 +57,9 @@ test("Upgrade waits for a slow store, offers a retry, and keeps the work", async
   await expect(page.getByText("No favourites yet")).toBeVisible();
 });
 
-test("a shortcut starts a mix with the last settings, and the draft stays", async ({ page }) => {
+test("a shortcut starts a mix with the last settings, and the draft stays", async ({
+  page,
+}) => {
   await openApp(page);
   await makeMix(page, { ...recipe(), options: ["Whole frame"] });
   await page.evaluate(() => (location.hash = "new-mix"));
@@ -60,7 +70,8 @@ test("a shortcut starts a mix with the last settings, and the draft stays", asyn
   await page.goto("/#new-mix");
   await page.getByRole("checkbox", { name: /^d03030/ }).click();
   await expect.poll(() => savedMixes(page)).toHaveLength(2);
-  for (const { project } of await savedMixes(page)) expect(project.framing).toBe("whole");
+  for (const { project } of await savedMixes(page))
+    expect(project.framing).toBe("whole");
 
   await goHome(page);
   await button(page, "Discard draft").click();
@@ -69,7 +80,9 @@ test("a shortcut starts a mix with the last settings, and the draft stays", asyn
   await waitForPreview(page);
 });
 
-test("the Editor's changes outlive an update, a reload and a duplicate", async ({ page }) => {
+test("the Editor's changes outlive an update, a reload and a duplicate", async ({
+  page,
+}) => {
   const cuts = async () => (await savedMixes(page))[0]?.cuts ?? [];
   await openApp(page, { tier: "pro" });
   await makeMix(page, recipe());
@@ -90,11 +103,16 @@ test("the Editor's changes outlive an update, a reload and a duplicate", async (
   expect((await cuts()).at(-1).endSec).toBe(planned.at(-1).endSec);
 
   // Progress is there by the end of the tap's own task, before the engine can answer.
-  const showsProgress = await button(page, "Update").evaluate(async (chip: HTMLElement) => {
-    chip.click();
-    await Promise.resolve();
-    return document.querySelector("[role=progressbar][aria-label=Updating]") !== null;
-  });
+  const showsProgress = await button(page, "Update").evaluate(
+    async (chip: HTMLElement) => {
+      chip.click();
+      await Promise.resolve();
+      return (
+        document.querySelector("[role=progressbar][aria-label=Updating]") !==
+        null
+      );
+    },
+  );
   expect(showsProgress).toBe(true);
   await expect(button(page, "Update")).toBeEnabled();
 

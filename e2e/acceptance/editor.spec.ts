@@ -4,7 +4,13 @@ import { clipOf, colourClip } from "../../tools/fixtures/clips";
 import { framesOf, inspect } from "../../tools/fixtures/reopen";
 import { clickSong } from "../../tools/fixtures/songs";
 import { expect, openApp, test } from "../support/app";
-import { choice, cutTile, goHome, openEditor, openTab } from "../support/editor";
+import {
+  choice,
+  cutTile,
+  goHome,
+  openEditor,
+  openTab,
+} from "../support/editor";
 import { makeMix, tile } from "../support/flow";
 import { button, exportMix } from "../support/preview";
 
@@ -12,7 +18,11 @@ const [RED, GREEN, BLUE] = ["d03030", "30d030", "3030d0"];
 
 async function editMixOf(page: Page, media: string[]) {
   await openApp(page, { tier: "pro" });
-  await makeMix(page, { media, song: clickSong({ seconds: 5 }), options: ["720p"] });
+  await makeMix(page, {
+    media,
+    song: clickSong({ seconds: 5 }),
+    options: ["720p"],
+  });
   await openEditor(page);
 }
 
@@ -27,10 +37,16 @@ const colourfulness = (rgb: Buffer) => Math.max(...rgb) - Math.min(...rgb);
 
 /** What check 5 asks of a 128 by 72 picture of the striped portrait clip. */
 function wholeFrameFindings(rgb: Buffer) {
-  const at = (x: number, y: number) => [...rgb.subarray(3 * (128 * y + x))].slice(0, 3);
-  const column = (x: number) => Array.from({ length: 40 }, (_, y) => at(x, y + 16)[1]!);
+  const at = (x: number, y: number) =>
+    [...rgb.subarray(3 * (128 * y + x))].slice(0, 3);
+  const column = (x: number) =>
+    Array.from({ length: 40 }, (_, y) => at(x, y + 16)[1]!);
   const sharpness = (x: number) =>
-    Math.max(...column(x).map((green, y, all) => Math.abs(green - (all[y + 1] ?? green))));
+    Math.max(
+      ...column(x).map((green, y, all) =>
+        Math.abs(green - (all[y + 1] ?? green)),
+      ),
+    );
   const isMostly = (channel: number, pixel: number[]) =>
     pixel[channel]! > 150 && pixel.filter((value) => value > 100).length === 1;
   const sides = [2, 20, 107, 125];
@@ -43,7 +59,9 @@ function wholeFrameFindings(rgb: Buffer) {
   };
 }
 
-test("check 5: on a phone, the Editor shows a portrait clip whole in 16:9", async ({ page }) => {
+test("check 5: on a phone, the Editor shows a portrait clip whole in 16:9", async ({
+  page,
+}) => {
   const striped = clipOf(
     "color=0x60e060",
     [
@@ -74,7 +92,9 @@ test("check 5: on a phone, the Editor shows a portrait clip whole in 16:9", asyn
   expect(wholeFrameFindings(framesOf(file, 128, 72)[10]!)).toEqual(right);
 });
 
-test("check 6: a whole-mix filter asks before it overwrites a cut's own", async ({ page }) => {
+test("check 6: a whole-mix filter asks before it overwrites a cut's own", async ({
+  page,
+}) => {
   await editMixOf(page, [colourClip(RED), colourClip(BLUE)]);
   const badge = cutTile(page, 2).getByTestId("style-badge");
   const shownColour = async () => colourfulness(await picture(page));
@@ -98,7 +118,9 @@ test("check 6: a whole-mix filter asks before it overwrites a cut's own", async 
   await expect.poll(shownColour).toBeGreaterThan(100);
 });
 
-test("check 9: a project opens without its deleted clip, and names it", async ({ page }) => {
+test("check 9: a project opens without its deleted clip, and names it", async ({
+  page,
+}) => {
   const media = [RED, GREEN, BLUE].map((hex) => colourClip(hex));
   const deleted = basename(media[1]!);
   const itsTiles = button(page, new RegExp(`^Clip \\d+, ${deleted}`));
@@ -121,5 +143,7 @@ test("check 9: a project opens without its deleted clip, and names it", async ({
 
   const frames = framesOf(await exportMix(page));
   expect(frames.length).toBeGreaterThanOrEqual(5 * 30);
-  expect(frames.filter(([red, green, blue]) => green! > 70 || red! + blue! < 200)).toEqual([]);
+  expect(
+    frames.filter(([red, green, blue]) => green! > 70 || red! + blue! < 200),
+  ).toEqual([]);
 });

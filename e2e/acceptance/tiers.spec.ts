@@ -21,7 +21,9 @@ async function exportOf(page: Page, songSec: number) {
   return exportMix(page);
 }
 
-test("check 2: a Free export has 20 s of content, then the outro", async ({ page }) => {
+test("check 2: a Free export has 20 s of content, then the outro", async ({
+  page,
+}) => {
   await openApp(page);
   const file = await exportOf(page, 60);
 
@@ -35,7 +37,9 @@ test("check 2: a Free export has 20 s of content, then the outro", async ({ page
   expect(Math.max(...outro) - Math.min(...outro)).toBeGreaterThan(100);
 });
 
-test("check 8: Restore brings Standard back after a reinstall", async ({ page }) => {
+test("check 8: Restore brings Standard back after a reinstall", async ({
+  page,
+}) => {
   await openApp(page, { store: {} });
   await button(page, "Tier: Free").click();
   await button(page, "Buy Standard").click();

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Tappable } from "@/components/Tappable";
+import { useThumbnail } from "@/hooks/useThumbnail";
 import { CATALOG, entryOf } from "@/mix/catalog/catalog";
 import { hasOwnStyle } from "@/mix/cutStyle";
 import type { Cut } from "@/mix/schema/cut";
@@ -13,7 +14,6 @@ import { radius } from "@/theme/theme";
 import { Ruler } from "./Ruler";
 import { offsetIn, type Tile } from "./tileLayout";
 import { TilePlayhead } from "./TilePlayhead";
-import { useThumbnail } from "./useThumbnail";
 
 interface CutTileProps {
   tile: Tile;

@@ -50,7 +50,9 @@ export function EditorScreen(): ReactElement | null {
     <Screen title={name} wide actions={actions}>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={styles.fill}>
-          <Stage><LabelLayer /></Stage>
+          <Stage>
+            <LabelLayer />
+          </Stage>
           {update.state.phase === "idle" ? (
             <Transport />
           ) : (
@@ -66,7 +68,7 @@ export function EditorScreen(): ReactElement | null {
           )}
         </View>
       </View>
-<LabelCard />
+      <LabelCard />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { asFault } from "@/mix/fault";
-import { replan } from "@/store/planning";
+import { reframe } from "@/store/planning";
 import { playback } from "@/store/playbackStore";
 
 export type UpdateState =
@@ -35,7 +35,7 @@ export function useUpdate(): Update {
     onProgress(0);
     try {
       await playback.pause();
-      await replan({ signal, onProgress });
+      await reframe({ signal, onProgress });
       onProgress(1);
       await playback.reload();
       become({ phase: "idle" });
