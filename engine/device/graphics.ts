@@ -9,7 +9,8 @@ let known: Graphics | undefined;
 export const graphics = (): Graphics => (known ??= inspect());
 
 function inspect(): Graphics {
-  const gl = new OffscreenCanvas(1, 1).getContext("webgl2");
+  // Not every WebKit has WebGL on an OffscreenCanvas.
+  const gl = document.createElement("canvas").getContext("webgl2");
   const info = gl?.getExtension("WEBGL_debug_renderer_info");
   const renderer = info && gl?.getParameter(info.UNMASKED_RENDERER_WEBGL);
   const found = {

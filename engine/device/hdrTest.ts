@@ -48,7 +48,7 @@ async function decodeChart(): Promise<VideoSample | null> {
 
 /** Takes the way that an export takes. */
 async function drawBands(sample: VideoSample): Promise<Colour[]> {
-  const compositor = new Compositor(new OffscreenCanvas(1, 1), "file");
+  const compositor = new Compositor(document.createElement("canvas"), "file");
   const picture = pictureOf(sample);
   const pen = new OffscreenCanvas(SIZE.width, SIZE.height).getContext("2d")!;
   try {

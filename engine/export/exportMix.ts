@@ -40,7 +40,7 @@ export async function exportMix(
     scene,
     size,
     reel: new Reel(scene),
-    compositor: new Compositor(new OffscreenCanvas(1, 1), "file"),
+    compositor: new Compositor(document.createElement("canvas"), "file"),
     painter: new LabelPainter(),
     movie: new MovieFile(target, resolution, totalFrames(scene)),
   };

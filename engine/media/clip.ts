@@ -3,12 +3,8 @@ import { EncodedPacketSink, type InputVideoTrack } from "mediabunny";
 import { Fault } from "@/mix/fault";
 import { MAX_CLIP_BYTES } from "@/mix/limits";
 import type { FileId } from "../protocol";
-import {
-  canDecode,
-  codecOf,
-  isProtected,
-  openContainer,
-} from "./container";
+import { canDecode, codecOf, isProtected, openContainer } from "./container";
+import { admitDeepVp9 } from "./deepVp9";
 import { blame, copyProtected, refuseBySize, unsupported } from "./faults";
 
 export interface Clip {
@@ -52,7 +48,8 @@ async function readIndex(file: FileId): Promise<Clip> {
     throw new Fault("damaged", "This file has sound but no picture.");
   }
   if (await isProtected(track)) throw copyProtected("clip");
-  if (!(await canDecode(track))) throw unsupported("clip", await codecOf(track));
+  if (!(await canDecode(track)) && !(await admitDeepVp9(track)))
+    throw unsupported("clip", await codecOf(track));
   return {
     track,
     packets: new EncodedPacketSink(track),
