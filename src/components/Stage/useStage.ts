@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import type { RefObject } from "react";
 import { useWindowDimensions, type View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { aspectOf, fitInside } from "@/mix/geometry";
 import { useMixStore } from "@/store/mixStore";
 import { useStageStore, type Rect } from "@/store/stageStore";
@@ -29,8 +28,7 @@ export function useStage(isFocused: boolean): StagePlace {
   const [room, setRoom] = useState<Rect | null>(null);
   const format = useMixStore((state) => state.mix.project.format);
   const inset = useStageStore((state) => state.inset);
-  const dimensions = useWindowDimensions();
-  const window = useSafeAreaFrame();
+  const window = useWindowDimensions();
 
   const measure = useCallback(() => {
     placeholder.current?.measureInWindow((x, y, width, height) => {
@@ -38,7 +36,7 @@ export function useStage(isFocused: boolean): StagePlace {
     });
   }, []);
   // A centred column moves when the window changes, yet has no new layout.
-  useEffect(measure, [measure, dimensions, isFocused]);
+  useEffect(measure, [measure, window, isFocused]);
 
   const rect = useMemo(() => {
     const free = inset && {

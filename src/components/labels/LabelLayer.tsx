@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { oneLine } from "@/mix/labels/text";
@@ -17,9 +17,18 @@ export function LabelLayer(): ReactElement {
   const isTyping = useCardStore((state) => state.card !== null);
   const selected = useSelectedLabel();
   const handled = isTyping ? undefined : selected;
+  const layer = useRef<View>(null);
+
+  // When the card closes, a keyboard goes on with the label that was in it.
+  useEffect(() => {
+    const view = layer.current;
+    if (isTyping) return () => view?.focus();
+  }, [isTyping]);
+
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={layer}
         role="group"
         aria-label={
           handled
@@ -28,7 +37,7 @@ export function LabelLayer(): ReactElement {
         }
         collapsable={false}
         onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}
-        style={styles.layer}
+        style={[styles.layer, handled && styles.withoutFocusRing]}
         {...(isTyping ? {} : commandsFor(handled?.id))}
       >
         {guides && <DragGuides {...guides} />}
@@ -46,4 +55,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: radius.card,
   },
+  withoutFocusRing: { outlineWidth: 0, outlineStyle: "solid" },
 });

@@ -66,11 +66,14 @@ function hull({ width, height, rotation }: Box): Size {
   };
 }
 
-/** Above 0 if the boxes overlap; steeply more as their centres meet. */
+/** Above 0 if the boxes overlap or nearly touch; steeply more as their centres meet. */
 export function crowding(one: Box, other: Box): number {
   const [a, b] = [hull(one), hull(other)];
-  const across = 1 - (2 * Math.abs(one.x - other.x)) / (a.width + b.width);
-  const down = 1 - (2 * Math.abs(one.y - other.y)) / (a.height + b.height);
+  const gap = 0.3 * Math.min(a.height, b.height);
+  const across =
+    1 - (2 * Math.abs(one.x - other.x)) / (a.width + b.width + gap);
+  const down =
+    1 - (2 * Math.abs(one.y - other.y)) / (a.height + b.height + gap);
   const depth = Math.min(across, down);
   return depth > 0 ? 0.01 + depth ** 4 + (depth > 0.999 ? 100 : 0) : 0;
 }

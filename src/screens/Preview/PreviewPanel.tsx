@@ -14,7 +14,7 @@ const TABS = ["Labels", "Looks", "Music"] as const;
 /** The same height on every tab, so that the picture stays where it is. */
 export function PreviewPanel(): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]>("Labels");
-  const height = clamp(useWindowDimensions().height * 0.26, 160, 230);
+  const height = clamp(useWindowDimensions().height * 0.26, 180, 230);
   return (
     <View style={styles.panel}>
       <View style={styles.header}>

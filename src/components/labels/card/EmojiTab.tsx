@@ -3,7 +3,6 @@ import { TextInput, View } from "react-native";
 import { searchEmoji } from "@/mix/labels/emoji";
 import { clamp } from "@/mix/math";
 import { emojiInTone } from "@/services/labelFonts/emojiList";
-import { closeCard } from "@/store/labels/cardStore";
 import { useHabitStore } from "@/store/labels/habitStore";
 import { colours } from "@/theme/colours";
 import { TARGET } from "@/theme/theme";
@@ -61,9 +60,6 @@ export function EmojiTab({
             maxFontSizeMultiplier={1.3}
             value={query}
             onChangeText={setQuery}
-            onKeyPress={({ nativeEvent }) =>
-              nativeEvent.key === "Escape" && closeCard()
-            }
             style={fieldStyles.input}
           />
         </View>

@@ -15,6 +15,7 @@ import { EmojiTab } from "./EmojiTab";
 import { StyleRows } from "./StyleRows";
 import { TextField } from "./TextField";
 import { useCardRoom } from "./useCardRoom";
+import { useEscape } from "./useEscape";
 
 export function OpenCard({ label, tab }: Card): ReactElement {
   const room = useCardRoom();
@@ -25,6 +26,8 @@ export function OpenCard({ label, tab }: Card): ReactElement {
     (emoji: string) => insertEmoji(emoji, tail.current),
     [],
   );
+  useEscape(closeCard);
+  // Leaving the screen closes the card too.
   useEffect(() => closeCard, []);
 
   return (

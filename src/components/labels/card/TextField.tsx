@@ -3,9 +3,9 @@ import { StyleSheet, Text, TextInput, View } from "react-native";
 import { charactersOf, MAX_CHARACTERS } from "@/mix/labels/text";
 import type { Label } from "@/mix/schema/label";
 import { labelFonts } from "@/services/labelFonts/labelFonts";
-import { closeCard, typeText } from "@/store/labels/cardStore";
+import { typeText } from "@/store/labels/cardStore";
 import { colours } from "@/theme/colours";
-import { type } from "@/theme/theme";
+import { TARGET, type } from "@/theme/theme";
 import { fieldStyles } from "./fieldStyles";
 
 interface TextFieldProps {
@@ -27,6 +27,8 @@ export function TextField({
   const [selection, setSelection] = useState<
     { start: number; end: number } | undefined
   >({ start: caret, end: caret });
+  // It never shrinks again, or the picture would jump about during typing.
+  const [isTall, setTall] = useState(false);
   const count = charactersOf(text).length;
   return (
     <View style={fieldStyles.field}>
@@ -51,10 +53,14 @@ export function TextField({
           setSelection(undefined);
           onTail(Math.max(0, text.length - nativeEvent.selection.end));
         }}
-        onKeyPress={({ nativeEvent }) =>
-          nativeEvent.key === "Escape" && closeCard()
-        }
-        style={[fieldStyles.input, { fontFamily: labelFonts.family(fontId) }]}
+        onContentSizeChange={({ nativeEvent }) => {
+          if (nativeEvent.contentSize.height > TARGET) setTall(true);
+        }}
+        style={[
+          fieldStyles.input,
+          isTall && styles.tall,
+          { fontFamily: labelFonts.family(fontId) },
+        ]}
       />
       <Text
         aria-label={`${count} of ${MAX_CHARACTERS} characters`}
@@ -72,9 +78,10 @@ const styles = StyleSheet.create({
     ...type.time,
     position: "absolute",
     right: 7,
-    bottom: 1,
-    fontSize: 9,
+    bottom: 0,
+    fontSize: 10,
     pointerEvents: "none",
   },
+  tall: { height: 48, paddingTop: 4, paddingBottom: 0, marginBottom: 12 },
   full: { color: colours.caution },
 });

@@ -1,9 +1,6 @@
 import { useEffect, useState } from "react";
-import type { LayoutChangeEvent } from "react-native";
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from "react-native-safe-area-context";
+import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStageStore } from "@/store/stageStore";
 import { space } from "@/theme/theme";
 import { useKeyboardHeight } from "./useKeyboardHeight";
@@ -20,7 +17,7 @@ interface CardRoom {
 
 /** Has the picture fit itself between the card and the keyboard. */
 export function useCardRoom(): CardRoom {
-  const window = useSafeAreaFrame();
+  const window = useWindowDimensions();
   const safe = useSafeAreaInsets();
   const [cardHeight, setCardHeight] = useState(0);
   const top = safe.top + space.xs;

@@ -1,10 +1,9 @@
 import { useEffect, useState } from "react";
-import { Keyboard } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { Keyboard, useWindowDimensions } from "react-native";
 
 /** How much of the window's bottom the keyboard covers, in points. */
 export function useKeyboardHeight(): number {
-  const window = useSafeAreaFrame();
+  const window = useWindowDimensions();
   const [top, setTop] = useState(Keyboard.metrics()?.screenY ?? Infinity);
   useEffect(() => {
     // Only iOS tells in advance.
@@ -20,5 +19,5 @@ export function useKeyboardHeight(): number {
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);
-  return Math.max(0, window.y + window.height - top);
+  return Math.max(0, window.height - top);
 }

@@ -9,7 +9,7 @@ import { colours } from "@/theme/colours";
 
 function groundFor(label: Label): string | undefined {
   const { letters, around } = inksOf(label);
-  if (label.finish !== "shadow") return around;
+  if (label.finish === "backing") return around;
   const isLost = contrast(letters, colours.surface) < 4.5;
   return isLost ? colours.onPrimary : undefined;
 }

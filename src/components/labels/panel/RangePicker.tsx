@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
   },
   words: { ...type.quiet, minWidth: 72, color: colours.text },
   timeline: { flex: 1 },

@@ -1,12 +1,29 @@
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
+import { useThumbnail } from "@/hooks/useThumbnail";
 import type { Cut } from "@/mix/schema/cut";
+import type { MediaItem } from "@/mix/schema/media";
+import { useMixStore } from "@/store/mixStore";
 import { colours } from "@/theme/colours";
 import { HEADING_FONT, radius, TARGET } from "@/theme/theme";
 import { Tappable } from "../../Tappable";
 
 const GAP = 4;
 export const TILE_PITCH = TARGET + GAP;
+
+function Picture({
+  item,
+  atSec,
+}: {
+  item: MediaItem;
+  atSec: number;
+}): ReactElement | null {
+  const uri = useThumbnail(item, atSec);
+  return uri ? (
+    <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
+  ) : null;
+}
 
 interface RangeTileProps {
   cut: Cut;
@@ -19,15 +36,23 @@ export function RangeTile({
   isCovered,
   onPress,
 }: RangeTileProps): ReactElement {
+  const item = useMixStore(({ mix }) =>
+    mix.media.find(({ id }) => id === cut.mediaItemId),
+  );
   return (
     <Tappable
       role="checkbox"
       aria-label={`Clip ${cut.index + 1}`}
       aria-checked={isCovered}
       onPress={onPress}
-      style={[styles.tile, isCovered && styles.covered]}
+      style={styles.tile}
     >
-      <Text maxFontSizeMultiplier={1.2} style={styles.number}>
+      {item && <Picture item={item} atSec={cut.sourceInSec} />}
+      <View style={isCovered ? styles.ring : styles.veil} />
+      <Text
+        maxFontSizeMultiplier={1.2}
+        style={[styles.number, isCovered && styles.coveredNumber]}
+      >
         {cut.index + 1}
       </Text>
     </Tappable>
@@ -37,14 +62,31 @@ export function RangeTile({
 const styles = StyleSheet.create({
   tile: {
     width: TARGET,
+    height: 52,
     marginRight: GAP,
-    alignItems: "center",
+    alignItems: "flex-start",
+    justifyContent: "flex-end",
     overflow: "hidden",
     borderRadius: radius.chip,
-    borderWidth: 2,
-    borderColor: "transparent",
     backgroundColor: colours.raised[1],
   },
-  covered: { borderColor: colours.label },
-  number: { fontFamily: HEADING_FONT, fontSize: 14, color: colours.onPrimary },
+  ring: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radius.chip,
+    borderWidth: 2,
+    borderColor: colours.label,
+  },
+  veil: { ...StyleSheet.absoluteFill, backgroundColor: colours.scrim },
+  number: {
+    minWidth: 18,
+    paddingHorizontal: 4,
+    borderTopRightRadius: 6,
+    backgroundColor: colours.shade,
+    fontFamily: HEADING_FONT,
+    fontSize: 12,
+    lineHeight: 18,
+    textAlign: "center",
+    color: colours.onPrimary,
+  },
+  coveredNumber: { backgroundColor: colours.label, color: colours.background },
 });
