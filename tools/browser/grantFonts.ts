@@ -1,4 +1,3 @@
-import { createRequire } from "node:module";
 import { fontFileId, type FaceId } from "@/mix/labels/fonts";
 import type { EngineClient } from "@/services/engine/engineClient";
 
@@ -20,7 +19,6 @@ const FILES: Record<FaceId, string> = {
 
 /** Lets an engine that is hosted by Node read the labels' fonts. */
 export function grantFonts(client: EngineClient): void {
-  const { resolve } = createRequire(import.meta.url);
   for (const [face, file] of Object.entries(FILES))
-    client.grant(fontFileId(face as FaceId), resolve(file));
+    client.grant(fontFileId(face as FaceId), require.resolve(file));
 }
