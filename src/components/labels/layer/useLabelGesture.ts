@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import type { Size } from "@/mix/geometry";
 import type { Guides } from "@/mix/labels/gesture";
@@ -14,6 +14,11 @@ interface LabelGesture {
 export function useLabelGesture(picture: Size): LabelGesture {
   const [guides, setGuides] = useState<Guides | null>(null);
   const touch = useRef<LabelTouch | null>(null);
+  const end = useCallback(() => {
+    touch.current?.end();
+    touch.current = null;
+  }, []);
+  useEffect(() => end, [end]);
 
   const gesture = useMemo(
     () =>
@@ -30,11 +35,8 @@ export function useLabelGesture(picture: Size): LabelGesture {
         .onTouchesUp(({ changedTouches }) =>
           touch.current?.lift(changedTouches),
         )
-        .onFinalize(() => {
-          touch.current?.end();
-          touch.current = null;
-        }),
-    [picture],
+        .onFinalize(end),
+    [picture, end],
   );
 
   return { gesture, guides };
