@@ -50,9 +50,14 @@ export function setType(pen: Pen, label: Label): void {
   pen.textAlign = "left";
 }
 
+/** A text face may have a plain glyph for one of these, such as ⬜. */
+const SYMBOL_EMOJI =
+  /(?=[\u2300-\u2bff])\p{Emoji_Presentation}(?![\ufe0e\ufe0f]|\p{Emoji_Modifier})/gu;
+
 const paragraphsOf = (text: string): string[] =>
   text
     .trim()
+    .replace(SYMBOL_EMOJI, "$&\ufe0f")
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .map((paragraph) => paragraph.replace(/\p{Cc}/gu, " "));
 
