@@ -1,72 +1,119 @@
-import type { FrameDescription, Rect } from "@/mix/frame/description";
+import { Fault } from "@/mix/fault";
+import type { FrameDescription } from "@/mix/frame/description";
 import type { Size } from "@/mix/geometry";
 import type { Scene } from "@/mix/scene";
-import type { Picture, Sprite } from "./types";
+import { graphics } from "../device/graphics";
+import { nextTask } from "../jobs/waiting";
+import { Context } from "./gl/context";
+import { Plate } from "./gl/plate";
+import { typicalFrames } from "./rehearsal";
+import { Studio } from "./studio";
+import type { Picture, Route, Sprite } from "./types";
 
 export type { Picture, Sprite };
 
+const BT709: VideoColorSpaceInit = {
+  primaries: "bt709",
+  transfer: "bt709",
+  matrix: "bt709",
+  fullRange: false,
+};
+
 /** Draws described frames, for the preview and the export alike. */
 export class Compositor {
-  private readonly pen: OffscreenCanvasRenderingContext2D;
+  /** The system took the GPU away and gave it back: the canvas is blank. */
+  onRestored: () => void = () => {};
+  private readonly context: Context;
+  private readonly route: Route = graphics().isSoftware ? "planes" : "direct";
+  private studio: Studio | null = null;
+  private size: Size;
+  private bytes = new Uint8Array();
 
   /** A "file" compositor is only captured; its canvas may stay blank. */
   constructor(
     private readonly canvas: HTMLCanvasElement | OffscreenCanvas,
-    readonly purpose: "screen" | "file" = "screen",
+    private readonly purpose: "screen" | "file" = "screen",
   ) {
-    this.pen = (canvas as OffscreenCanvas).getContext("2d")!;
+    this.context = new Context(canvas, () => {
+      this.studio = null;
+      this.onRestored();
+    });
+    this.size = { width: canvas.width, height: canvas.height };
+  }
+
+  private get skipsCanvas(): boolean {
+    return this.purpose === "file" && this.route === "planes";
   }
 
   resize({ width, height }: Size): void {
-    Object.assign(this.canvas, { width, height });
+    if (width === this.size.width && height === this.size.height) return;
+    this.size = { width, height };
+    if (!this.skipsCanvas) Object.assign(this.canvas, this.size);
   }
 
-  /** Compiles what the scene needs, so that no cut waits for it. */
-  async prepare(_scene: Scene): Promise<void> {}
+  /** Compiles what the scene needs, so that playback waits at no cut. */
+  async prepare(scene: Scene): Promise<void> {
+    if (this.purpose === "file") return;
+    for (const frame of typicalFrames(scene)) {
+      await this.withStudio((studio) => studio.rehearse(frame, this.size));
+      await nextTask();
+    }
+  }
 
-  async draw(
+  /** `pictures` holds one for each shot. They stay the caller's to close. */
+  draw(
     description: FrameDescription,
     pictures: Picture[],
     sprites: Sprite[],
   ): Promise<void> {
-    const { pen } = this;
-    const { width, height } = this.canvas;
-    pen.globalAlpha = 1;
-    pen.fillRect(0, 0, width, height);
-    description.shots.forEach(({ crop, inset }, index) => {
-      pen.globalAlpha = index ? (description.transition?.progress ?? 1) : 1;
-      this.place(pictures[index]!, {
-        x: -crop.x / crop.width,
-        y: -crop.y / crop.height,
-        width: 1 / crop.width,
-        height: 1 / crop.height,
-      });
-      if (inset) this.place(pictures[index]!, inset);
-    });
-    for (const sprite of sprites) {
-      const [across, down] = [sprite.width * width, sprite.height * height];
-      pen.globalAlpha = sprite.opacity;
-      pen.translate(sprite.x * width, sprite.y * height);
-      pen.rotate((sprite.rotation * Math.PI) / 180);
-      pen.drawImage(sprite.image, -across / 2, -down / 2, across, down);
-      pen.resetTransform();
-    }
+    return this.withStudio((studio) =>
+      studio.draw(description, pictures, sprites, this.size),
+    );
   }
 
   /** The last frame drawn. The caller closes it. */
-  async capture(timestampUs: number): Promise<VideoFrame> {
-    return new VideoFrame(this.canvas, { timestamp: timestampUs });
+  async capture(timestamp: number): Promise<VideoFrame> {
+    const film = this.studio?.film;
+    const frame = film
+      ? this.readBack(film, timestamp)
+      : new VideoFrame(this.canvas, { timestamp, alpha: "discard" });
+    if (this.studio && !this.context.gl.isContextLost()) return frame;
+    frame.close();
+    throw new Fault("interrupted", "The system interrupted the drawing.");
   }
 
-  dispose(): void {}
+  dispose(): void {
+    this.studio = null;
+    this.context.dispose();
+  }
 
-  private place({ source, rotation }: Picture, box: Rect): void {
-    const { pen } = this;
-    pen.scale(this.canvas.width, this.canvas.height);
-    pen.translate(box.x + box.width / 2, box.y + box.height / 2);
-    pen.scale(box.width, box.height);
-    pen.rotate((rotation * Math.PI) / 180);
-    pen.drawImage(source, -0.5, -0.5, 1, 1);
-    pen.resetTransform();
+  private readBack(film: Plate, timestamp: number): VideoFrame {
+    const { width, height } = this.size;
+    const length = 1.5 * width * height;
+    if (this.bytes.length !== length) this.bytes = new Uint8Array(length);
+    film.luma.readInto(this.bytes);
+    film.chroma.readInto(this.bytes.subarray(width * height));
+    return new VideoFrame(this.bytes, {
+      format: "NV12",
+      codedWidth: width,
+      codedHeight: height,
+      colorSpace: BT709,
+      timestamp,
+    });
+  }
+
+  /** Work that a lost context spoils is done again once it is back. */
+  private async withStudio(work: (studio: Studio) => unknown): Promise<void> {
+    const { gl } = this.context;
+    do {
+      await this.context.ready();
+      try {
+        const film = (): Plate | null =>
+          this.skipsCanvas ? new Plate(gl) : null;
+        await work((this.studio ??= new Studio(gl, this.route, film())));
+      } catch (error) {
+        if (!gl.isContextLost()) throw error;
+      }
+    } while (gl.isContextLost());
   }
 }

@@ -3,6 +3,8 @@ export interface Picture {
   source: VideoFrame | ImageBitmap;
   /** Degrees clockwise that turn it upright. */
   rotation: 0 | 90 | 180 | 270;
+  /** Whether left and right change places after that turn. */
+  isMirrored?: boolean;
 }
 
 export interface Sprite {
@@ -18,3 +20,10 @@ export interface Sprite {
   rotation: number;
   opacity: number;
 }
+
+/**
+ * How pictures reach WebGL and leave it. "direct" hands over whole frames,
+ * which a GPU takes without copying. "planes" copies luma and chroma by hand,
+ * which is several times faster where WebGL runs on the processor.
+ */
+export type Route = "direct" | "planes";

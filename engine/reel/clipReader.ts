@@ -9,6 +9,7 @@ import type { ShotReader } from "./shotReader";
 export const pictureOf = (sample: VideoSample): Picture => ({
   source: sample.toVideoFrame(),
   rotation: sample.rotation,
+  isMirrored: sample.flip,
 });
 
 export class ClipReader implements ShotReader {

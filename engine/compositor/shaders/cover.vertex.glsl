@@ -1,0 +1,4 @@
+void main() {
+  at = corner();
+  gl_Position = position(at);
+}

@@ -1,0 +1,81 @@
+import type { FrameDescription } from "@/mix/frame/description";
+import type { Size } from "@/mix/geometry";
+import { Gpu, type Sheet } from "./gl/gpu";
+import { Plate } from "./gl/plate";
+import { Lane, viewOfPlate } from "./lane";
+import { frameUniforms, layersOf, LookPainter } from "./lookPainter";
+import { SPRITE_PASS } from "./passes";
+import { sourcePasses } from "./rehearsal";
+import { SpriteLayer } from "./sprites";
+import type { Picture, Route, Sprite } from "./types";
+
+const ON_CANVAS: Sheet[] = [{ kind: "CANVAS" }];
+const TINY = { width: 2, height: 2 };
+
+/** Everything that lives on the GPU, and so ends when its context is lost. */
+export class Studio {
+  private readonly gpu: Gpu;
+  private readonly lanes: Lane[];
+  private readonly looks: LookPainter;
+  private readonly sprites: SpriteLayer;
+  /** Stand-ins for what a rehearsal reads and writes. */
+  private readonly props: [Plate, Plate];
+
+  /** Frames are drawn on `film` if there is one, else on the canvas. */
+  constructor(
+    gl: WebGL2RenderingContext,
+    private readonly route: Route,
+    readonly film: Plate | null,
+  ) {
+    this.gpu = new Gpu(gl);
+    this.lanes = [new Lane(this.gpu, route), new Lane(this.gpu, route)];
+    this.looks = new LookPainter(this.gpu);
+    this.sprites = new SpriteLayer(this.gpu);
+    this.props = [new Plate(gl), new Plate(gl)];
+  }
+
+  async draw(
+    description: FrameDescription,
+    pictures: Picture[],
+    sprites: Sprite[],
+    size: Size,
+  ): Promise<void> {
+    const views = await Promise.all(
+      description.shots.map((shot, index) => {
+        const lane = this.lanes[shot.cut.index % 2]!;
+        return lane.view(shot, pictures[index]!, size);
+      }),
+    );
+    const hasLayers = sprites.length + layersOf(description).length > 0;
+    const canvas = { description, size, sheets: this.sheets(size, hasLayers) };
+    this.looks.draw(canvas, views);
+    this.sprites.draw(sprites, canvas.sheets, frameUniforms(canvas));
+  }
+
+  /** Compiles all that a frame needs, and leaves the picture as it is. */
+  rehearse(description: FrameDescription, size: Size): void {
+    const { gpu, route } = this;
+    const [read, written] = this.props;
+    read.sheets(TINY);
+    const views = description.shots.map(({ inset }) => ({
+      ...viewOfPlate(read),
+      inset,
+    }));
+    gpu.rehearse(() => {
+      for (const shot of description.shots) {
+        for (const pass of sourcePasses(shot, route)) {
+          gpu.draw(pass, written.sheets(TINY), read.named("source"));
+        }
+      }
+      this.looks.draw({ description, size, sheets: ON_CANVAS }, views);
+      gpu.draw(SPRITE_PASS, ON_CANVAS, { spriteImage: read.luma.texture });
+    });
+  }
+
+  private sheets(size: Size, hasLayers: boolean): Sheet[] {
+    if (!this.film) return ON_CANVAS;
+    return hasLayers || size.width % 4 !== 0
+      ? this.film.sheets(size)
+      : this.film.packedSheets(size);
+  }
+}

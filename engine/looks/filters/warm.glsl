@@ -1,0 +1,7 @@
+// Late afternoon: amber middle tones, a little brighter.
+
+vec3 grade(vec3 colour) {
+  float middle = 4.0 * colour.x * (1.0 - colour.x);
+  vec2 amber = hue(0.14, 0.05, -0.06) * (0.25 + 0.75 * middle);
+  return vec3(colour.x + 0.03 * middle, 1.05 * colour.yz + amber);
+}
