@@ -15,7 +15,7 @@ const JOLT = 0.8;
 /** The share of the picture in motion, and the camera speed, that feel lively. */
 const [LIVELY_SHARE, LIVELY_PAN] = [0.06, 0.6];
 /** An edit changes this much more than the readings on either side of it. */
-const EDIT_JUMP = 0.12;
+const EDIT_JUMP = 0.05;
 
 /** Turns a clip's stretches, each in order of time, into its moments. */
 export function momentsOf(

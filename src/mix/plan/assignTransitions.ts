@@ -13,6 +13,9 @@ export const HARD_CUT = "cut";
 /** These melt one picture into the next, which would blunt a drop. */
 const SOFT_IDS = ["fade", "defocus", "light-leak", "melt", "ripple", "bloom"];
 
+/** What an effect of the wrong temper costs, counted in earlier uses. */
+const MISFIT = { inDrop: 2.5, elsewhere: 0.4 };
+
 /** How strongly the music turns on a beat. */
 const TURN = { section: 4, phrase: 3, halfPhrase: 2, bar: 1, none: 0 };
 
@@ -83,7 +86,7 @@ function strongest(boundaries: Boundary[], effectCount: number): Boundary[] {
     .sort((a, b) => a.index - b.index);
 }
 
-/** The effect that has waited longest goes next, if it suits the music. */
+/** The least used effect goes next, if it suits the music. */
 function dealEffects(
   effects: string[],
   places: Boundary[],
@@ -94,13 +97,14 @@ function dealEffects(
   const uses = new Map(effects.map((id) => [id, 0]));
   let last: string | undefined;
   for (const { index, isInDrop } of places) {
+    const misfit = isInDrop ? MISFIT.inDrop : MISFIT.elsewhere;
     last = bestOf(
       effects,
       (id) =>
-        random() -
+        0.3 * random() -
         uses.get(id)! -
-        (id === last ? 2 : 0) -
-        (SOFT_IDS.includes(id) === isInDrop ? 0.9 : 0),
+        (id === last ? 0.5 : 0) -
+        (SOFT_IDS.includes(id) === isInDrop ? misfit : 0),
     );
     uses.set(last, uses.get(last)! + 1);
     ids.set(index, last);

@@ -5,7 +5,18 @@ import { withGuesses } from "./guesses";
 import { firstFrom } from "./lists";
 
 /** What each flaw costs, where a flawless stretch is worth 1. */
-const COST = { ownCut: 0.7, fumble: 0.3, reuse: 0.4 };
+const COST = {
+  black: 1.5,
+  ownCut: 0.7,
+  fumble: 0.3,
+  reuse: 0.4,
+  offCentre: 0.06,
+};
+/** Below this quality a moment spoils its whole shot. */
+const SPOILT = 0.5;
+/** Footage this near to a used stretch looks much the same, in seconds. */
+const ALIKE_SEC = 2;
+const ALIKE_USE = 0.2;
 const LIVELINESS_WORTH = 0.35;
 /** A transition shows this much on either side of a shot, in seconds. */
 const HANDLE_SEC = 0.2;
@@ -45,6 +56,7 @@ export class Reel {
     worst = Math.min(worst, this.moments[to]?.quality ?? 1);
     return (
       (sum / (to - from) + worst) / 2 -
+      COST.black * Math.max(0, 1 - worst / SPOILT) -
       COST.fumble * this.fumble(inSec, lengthSec) -
       (this.holdsOwnCut(inSec, lengthSec) ? COST.ownCut : 0)
     );
@@ -60,12 +72,27 @@ export class Reel {
       // Bounded, so that good footage is repeated before bad footage is shown.
       sum -= (COST.reuse * uses) / (uses + 0.4);
     }
-    return this.quality(inSec, lengthSec) + sum / (to - from);
+    // What people set out to film tends to happen in the middle of the clip.
+    const place = (2 * inSec + lengthSec) / (this.item.durationSec || 1) - 1;
+    return (
+      this.quality(inSec, lengthSec) +
+      sum / (to - from) -
+      COST.offCentre * place ** 2
+    );
   }
 
   use(inSec: number, lengthSec: number): void {
     const [from, to] = this.span(inSec, lengthSec);
-    for (let i = from; i < to; i++) this.uses[i]!++;
+    const [first, end] = this.span(
+      inSec - ALIKE_SEC,
+      lengthSec + 2 * ALIKE_SEC,
+    );
+    for (let i = first; i < end; i++) {
+      const away =
+        Math.abs(this.times[i]! - inSec - lengthSec / 2) - lengthSec / 2;
+      this.uses[i]! +=
+        i >= from && i < to ? 1 : ALIKE_USE * Math.max(0, 1 - away / ALIKE_SEC);
+    }
   }
 
   /** The indices of at least one moment; the second is not included. */
