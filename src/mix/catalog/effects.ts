@@ -21,3 +21,6 @@ export const EFFECTS: Effect[] = [
   { id: "tape", name: "Tape", hasStrength: false },
   { id: "mirror", name: "Mirror", hasStrength: false },
 ];
+
+/** What a picker offers. */
+export const EFFECT_CHOICES = [{ id: NO_EFFECT, name: "None" }, ...EFFECTS];

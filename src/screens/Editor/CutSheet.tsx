@@ -5,7 +5,7 @@ import { Confirmation } from "@/components/Confirmation";
 import { Dialog } from "@/components/Dialog";
 import { IconAction } from "@/components/IconAction";
 import { CATALOG } from "@/mix/catalog/catalog";
-import { NO_EFFECT } from "@/mix/catalog/effects";
+import { EFFECT_CHOICES } from "@/mix/catalog/effects";
 import { hasOwnStyle, NO_OWN_STYLE } from "@/mix/cutStyle";
 import type { Scene } from "@/mix/scene";
 import type { Cut } from "@/mix/schema/cut";
@@ -15,8 +15,6 @@ import { playback } from "@/store/playbackStore";
 import { colours } from "@/theme/colours";
 import { space, type } from "@/theme/theme";
 import { StyleChoice } from "./StyleChoice";
-
-const EFFECTS = [{ id: NO_EFFECT, name: "None" }, ...CATALOG.effects];
 
 interface CutSheetProps {
   scene: Scene;
@@ -66,7 +64,7 @@ export function CutSheet({ scene, cut, onClose }: CutSheetProps): ReactElement {
         />
         <StyleChoice
           label="Effect"
-          entries={EFFECTS}
+          entries={EFFECT_CHOICES}
           ownId={cut.effectId}
           mixId={scene.settings.globalEffectId}
           onChange={(effectId) => styleCut(cut.id, { effectId })}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, Text } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Choice, type Option } from "@/components/Choice";
 import { Favourites } from "@/components/favourites/Favourites";
+import { LookPickers } from "@/components/looks/LookPickers";
 import { ResolutionChoice } from "@/components/ResolutionChoice";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
@@ -96,6 +97,7 @@ export function OptionsScreen(): ReactElement {
           isOn={project.strictTimeline}
           onChange={(strictTimeline) => change({ strictTimeline })}
         />
+        <LookPickers />
         <Favourites />
       </ScrollView>
     </Screen>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import { LabelPanel } from "@/components/labels/LabelPanel";
+import { LookPickers } from "@/components/looks/LookPickers";
 import { SongWindow } from "@/components/song/SongWindow";
 import { Tabs } from "@/components/Tabs";
 import { clamp } from "@/mix/math";
@@ -23,6 +24,7 @@ export function PreviewPanel(): ReactElement {
       </View>
       <View role="tabpanel" aria-label={tab} style={{ height }}>
         {tab === "Labels" && <LabelPanel />}
+        {tab === "Looks" && <LookPickers compact />}
         {tab === "Music" && <SongWindow />}
       </View>
     </View>

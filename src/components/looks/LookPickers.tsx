@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { CATALOG, entryOf } from "@/mix/catalog/catalog";
+import { EFFECT_CHOICES } from "@/mix/catalog/effects";
+import { chooseEffect } from "@/store/looks";
+import { useMixStore } from "@/store/mixStore";
+import { chooseGlobalFilter } from "@/store/overwriteStore";
+import { space, type } from "@/theme/theme";
+import { Choice, type Option } from "../Choice";
+import { ValueSlider } from "../ValueSlider";
+import { LookRow } from "./LookRow";
+import { TransitionChips } from "./TransitionChips";
+
+const optionsOf = (entries: { id: string; name: string }[]): Option<string>[] =>
+  entries.map(({ id, name }) => ({ value: id, label: name }));
+
+const FILTERS = optionsOf(CATALOG.filters);
+const EFFECTS = optionsOf(EFFECT_CHOICES);
+const OVERLAYS: Option<string | null>[] = [
+  { value: null, label: "None" },
+  ...CATALOG.overlayPacks.map(({ id, theme }) => ({ value: id, label: theme })),
+];
+
+interface LookPickersProps {
+  /** One scrolling line for each kind of look, to fit under the picture. */
+  compact?: boolean;
+}
+
+export function LookPickers({
+  compact = false,
+}: LookPickersProps): ReactElement {
+  const project = useMixStore((state) => state.mix.project);
+  const editProject = useMixStore((state) => state.editProject);
+  const effect = entryOf(CATALOG.effects, project.globalEffectId);
+  const rows = (
+    <>
+      <LookRow caption="Filter" compact={compact}>
+        <Choice
+          label="Filter"
+          options={FILTERS}
+          value={project.globalFilterId}
+          scrolls={compact}
+          onChange={chooseGlobalFilter}
+        />
+      </LookRow>
+      <LookRow caption="Effect" compact={compact}>
+        <Choice
+          label="Effect"
+          options={EFFECTS}
+          value={project.globalEffectId}
+          scrolls={compact}
+          onChange={chooseEffect}
+        />
+      </LookRow>
+      {effect?.hasStrength && (
+        <View style={compact && styles.slider}>
+          <ValueSlider
+            label="Strength"
+            value={project.effectStrength}
+            valueText={`${Math.round(100 * project.effectStrength)}%`}
+            least={0}
+            most={1}
+            step={0.05}
+            onChange={(effectStrength) => editProject({ effectStrength })}
+          />
+        </View>
+      )}
+      <LookRow caption="Transitions" compact={compact}>
+        {!compact && (
+          <Text style={type.quiet}>
+            Pick any number. With Cut on, the others play where the music turns.
+          </Text>
+        )}
+        <TransitionChips scrolls={compact} />
+      </LookRow>
+      <LookRow caption="Overlay" compact={compact}>
+        <Choice
+          label="Overlay"
+          options={OVERLAYS}
+          value={project.overlayPackId}
+          scrolls={compact}
+          onChange={(overlayPackId) => editProject({ overlayPackId })}
+        />
+      </LookRow>
+    </>
+  );
+  if (!compact) return rows;
+  return <ScrollView contentContainerStyle={styles.rows}>{rows}</ScrollView>;
+}
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 1, justifyContent: "space-evenly" },
+  slider: { paddingHorizontal: space.md },
+});
