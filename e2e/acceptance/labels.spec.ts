@@ -26,10 +26,9 @@ test("check 7: a ranged label shows only during cuts 2 and 3, as its mini timeli
   const isCovered = (frame: number) => frame >= start && frame < end;
   const isSeen = async () => (await inkSeen(page)).area > 0;
 
-  const track = (await page
-    .getByRole("img", { name: "Shows on: Clips 2–3" })
-    .boundingBox())!;
-  const span = (await page.getByTestId("mini-span").boundingBox())!;
+  const timeline = page.getByRole("img", { name: "Shows on: Clips 2–3" });
+  const track = (await timeline.boundingBox())!;
+  const span = (await timeline.getByTestId("mini-span").boundingBox())!;
   expect((span.x - track.x) / track.width).toBeCloseTo(start / total);
   expect(span.width / track.width).toBeCloseTo((end - start) / total);
 

@@ -13,11 +13,11 @@ import { paint, type Bitmap } from "./paint";
 interface Entry {
   label: Label;
   layout: Layout;
-  painted?: { sidePx: number; bitmap: Bitmap };
+  painted?: { zoom: number; bitmap: Bitmap };
 }
 
 const SHAPE = ["text", "isEmoji", "fontId", "align"] as const;
-const PAINT = [...SHAPE, "colour", "finish", "scale"] as const;
+const PAINT = [...SHAPE, "colour", "finish"] as const;
 
 /** Moving, turning and animating a label keep its layout and its bitmap. */
 function renew(label: Label, old: Entry | undefined): Entry {
@@ -31,18 +31,29 @@ function renew(label: Label, old: Entry | undefined): Entry {
 const onPixel = (centre: number, length: number, frame: number): number =>
   (Math.round(centre * frame - length / 2) + length / 2) / frame;
 
-function spriteOf(entry: Entry, pose: Pose, frame: Size): Sprite {
+/** A label under the fingers is drawn at a few scales, not anew for each. */
+const steppedUp = (scale: number): number =>
+  2 ** (Math.ceil(2 * Math.log2(scale)) / 2);
+
+function spriteOf(
+  entry: Entry,
+  pose: Pose,
+  frame: Size,
+  isHeld: boolean,
+): Sprite {
   const { label, layout } = entry;
-  const sidePx = Math.min(frame.width, frame.height);
-  if (entry.painted?.sidePx !== sidePx)
-    entry.painted = { sidePx, bitmap: paint(label, layout, sidePx) };
+  const scale = isHeld ? steppedUp(label.scale) : label.scale;
+  const zoom = layout.unit * scale * Math.min(frame.width, frame.height);
+  if (entry.painted?.zoom !== zoom)
+    entry.painted = { zoom, bitmap: paint(label, layout, zoom) };
   const { image, size } = entry.painted.bitmap;
+  const stretch = (pose.growth * label.scale) / scale;
   return {
     image,
     x: onPixel(pose.x, size.width, frame.width),
     y: onPixel(pose.y, size.height, frame.height),
-    width: (size.width * pose.growth) / frame.width,
-    height: (size.height * pose.growth) / frame.height,
+    width: (size.width * stretch) / frame.width,
+    height: (size.height * stretch) / frame.height,
     rotation: label.rotation,
     opacity: pose.opacity,
   };
@@ -70,9 +81,9 @@ export class LabelPainter {
     if (frame >= contentFrames(scene.cuts)) return [];
     return this.entries.flatMap((entry) => {
       const { label } = entry;
-      const pose =
-        label.id === heldId ? restingPose(label) : poseAt(label, scene, frame);
-      return pose?.opacity ? [spriteOf(entry, pose, size)] : [];
+      const isHeld = label.id === heldId;
+      const pose = isHeld ? restingPose(label) : poseAt(label, scene, frame);
+      return pose?.opacity ? [spriteOf(entry, pose, size, isHeld)] : [];
     });
   }
 

@@ -78,11 +78,10 @@ function draw(pen: Pen, label: Label, layout: Layout): void {
   write(pen, layout, "fillText");
 }
 
-/** Draws a label pixel for pixel, for a frame with that shorter side. */
-export function paint(label: Label, layout: Layout, sidePx: number): Bitmap {
+/** `wanted` is the number of the frame's pixels to one of the layout's. */
+export function paint(label: Label, layout: Layout, wanted: number): Bitmap {
   const bleed = 2 * (MARGIN + layout.overhang);
   const [width, height] = [layout.width + bleed, layout.height + bleed];
-  const wanted = layout.unit * label.scale * sidePx;
   const zoom = Math.min(wanted, (MAX_SIDE_PX - 1) / Math.max(width, height));
   const image = new OffscreenCanvas(
     Math.ceil(width * zoom),

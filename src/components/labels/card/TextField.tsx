@@ -39,7 +39,7 @@ export function TextField({
         placeholderTextColor={colours.quiet}
         autoFocus
         multiline
-        numberOfLines={1}
+        textAlignVertical="top"
         disableFullscreenUI
         keyboardAppearance="dark"
         maxFontSizeMultiplier={1.3}
@@ -54,7 +54,7 @@ export function TextField({
           onTail(Math.max(0, text.length - nativeEvent.selection.end));
         }}
         onContentSizeChange={({ nativeEvent }) => {
-          if (nativeEvent.contentSize.height > TARGET) setTall(true);
+          if (nativeEvent.contentSize.height > TARGET + 4) setTall(true);
         }}
         style={[
           fieldStyles.input,
