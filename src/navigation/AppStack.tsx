@@ -23,7 +23,13 @@ export function AppStack(): ReactElement {
   return (
     // Screens fade, since the picture lies above them and could not slide along.
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: "fade", orientation }}
+      screenOptions={{
+        headerShown: false,
+        animation: "fade",
+        orientation,
+        // On iOS 26, any sideways drag would go back, on a slider too.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="MediaPicker" component={MediaPickerScreen} />

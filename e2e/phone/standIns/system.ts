@@ -17,3 +17,22 @@ export const sheets = {
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   shareAsync: jest.fn(async () => {}),
 };
+
+const { EventEmitter, SharedObject, SharedRef } = globalThis.expo;
+
+/** The native halves of libraries that only have to be there. */
+export const bystanders = {
+  ExpoImage: { Image: SharedRef },
+  ExpoImageManipulator: { Context: SharedObject, Image: SharedRef },
+  ExpoVideo: {
+    VideoPlayer: class extends SharedObject {
+      play() {}
+      pause() {}
+      release() {}
+    },
+  },
+  ExpoLinking: Object.assign(new EventEmitter(), {
+    getLinkingURL: () => null,
+    clearInitialURL() {},
+  }),
+};

@@ -1,5 +1,7 @@
 const { execFileSync } = require("node:child_process");
 
+/** Generates what Metro's configuration would. */
 module.exports = () => {
-  execFileSync(process.execPath, ["--import", "tsx", "tools/page/main.ts"]);
+  for (const script of ["tools/page/main.ts", "tools/licences/main.ts"])
+    execFileSync(process.execPath, ["--import", "tsx", script]);
 };

@@ -2,10 +2,11 @@ import "react-native-gesture-handler/jestSetup";
 import { disk, fileSystem } from "../standIns/fileSystem";
 import { mediaLibrary } from "../standIns/mediaLibrary";
 import { mediaTools } from "../standIns/mediaTools";
-import { sheets, storeBilling } from "../standIns/system";
+import { bystanders, sheets, storeBilling } from "../standIns/system";
 
 /** Only native halves are replaced: each library's own JavaScript runs. */
 const NATIVE = {
+  ...bystanders,
   FileSystem: fileSystem,
   ExpoAsset: { downloadAsync: async (uri) => uri },
   ExpoDocumentPicker: sheets,
@@ -25,6 +26,9 @@ jest.mock("expo-file-system/legacy", () => ({
   getFreeDiskStorageAsync: async () =>
     require("../standIns/fileSystem").disk.freeBytes,
 }));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
 jest.mock("react-native-webview", () => require("../standIns/WebView"));
 jest.mock(
   "react-native-safe-area-context",
