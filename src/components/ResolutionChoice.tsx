@@ -1,13 +1,8 @@
 import { useEffect, type ReactElement } from "react";
 import { useDeviceReport } from "@/hooks/useDeviceReport";
 import type { Resolution } from "@/mix/schema/settings";
+import { resolutionName } from "@/mix/wording";
 import { Choice } from "./Choice";
-
-const NAMES: Record<Resolution, string> = {
-  720: "720p",
-  1080: "1080p",
-  2160: "4K",
-};
 
 interface ResolutionChoiceProps {
   value: Resolution;
@@ -28,7 +23,10 @@ export function ResolutionChoice({
   return (
     <Choice
       label="Resolution"
-      options={offered.map((size) => ({ value: size, label: NAMES[size] }))}
+      options={offered.map((size) => ({
+        value: size,
+        label: resolutionName(size),
+      }))}
       value={value}
       onChange={onChange}
     />

@@ -27,7 +27,5 @@ export function offeredLength(
   tier: Tier,
 ): number {
   const allowedSec = Math.min(wantedSec, TIERS[tier].maxLengthSec);
-  return allowedSec < songSec && allowedSec < WHOLE_SONG_SEC
-    ? allowedSec
-    : WHOLE_SONG_SEC;
+  return allowedSec < songSec ? allowedSec : WHOLE_SONG_SEC;
 }

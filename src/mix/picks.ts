@@ -2,6 +2,7 @@ import { refillMissing } from "./plan/refillMissing";
 import type { MediaItem } from "./schema/media";
 import type { Mix } from "./schema/mix";
 import { TIERS, type Tier } from "./tiers";
+import { counted } from "./wording";
 
 type Kind = MediaItem["kind"];
 type Picked = Pick<MediaItem, "kind">;
@@ -18,8 +19,9 @@ export const hasRoom = (picks: Picked[], kind: Kind, tier: Tier): boolean =>
 /** "3 of 8 videos", or "1 video" where there is no limit. */
 export function pickCount(picks: Picked[], kind: Kind, limit: number): string {
   const count = countOf(picks, kind);
-  if (Number.isFinite(limit)) return `${count} of ${limit} ${kind}s`;
-  return `${count} ${kind}${count === 1 ? "" : "s"}`;
+  return Number.isFinite(limit)
+    ? `${count} of ${counted(limit, kind)}`
+    : counted(count, kind);
 }
 
 /** "3 videos and 1 photo". */

@@ -2,7 +2,7 @@ import { create } from "zustand";
 import type { LibraryAsset } from "@/services/library/types";
 import { ownFiles } from "@/services/ownFiles/ownFiles";
 import { useMixStore } from "./mixStore";
-import { pick, refuseFile, unpick } from "./picking";
+import { hasRoomFor, pick, refuseFile, unpick } from "./picking";
 
 interface AddingState {
   /** How many of the files handed over have yet to be read. */
@@ -21,12 +21,21 @@ const countWaiting = (more: number): void =>
 /** Puts files in the library and picks them, in the order given. */
 export function addFiles(files: File[]): void {
   const mixId = openMixId();
+  let hasMetLimit = false;
+  const pickIfRoom = async (asset: LibraryAsset): Promise<void> => {
+    // The limit is pointed out once, not for each file past it.
+    if (!hasRoomFor(asset)) {
+      if (hasMetLimit) return;
+      hasMetLimit = true;
+    }
+    await pick(asset);
+  };
   countWaiting(files.length);
   for (const file of files) {
     lastFile = lastFile.then(async () => {
       try {
         const asset = await ownFiles?.add(file);
-        if (asset && mixId === openMixId()) await pick(asset);
+        if (asset && mixId === openMixId()) await pickIfRoom(asset);
       } catch (error) {
         refuseFile(file.name, error);
       }

@@ -2,6 +2,7 @@ import { nanoid } from "nanoid/non-secure";
 import { create } from "zustand";
 import { asFault } from "@/mix/fault";
 import { hasRoom, limitOf, withoutAsset } from "@/mix/picks";
+import type { MediaItem } from "@/mix/schema/media";
 import { TIERS } from "@/mix/tiers";
 import { importMedia } from "@/services/importMedia";
 import type { LibraryAsset } from "@/services/library/types";
@@ -14,6 +15,11 @@ import { offerUpgrade } from "./upgradeStore";
 interface PendingPick {
   asset: LibraryAsset;
   controller: AbortController;
+}
+
+export interface Picked {
+  asset: LibraryAsset;
+  state: "ready" | "pending" | "missing";
 }
 
 interface PickingState {
@@ -40,7 +46,7 @@ useMixStore.subscribe(({ mix }, before) => {
   setState({ pending: [], refusals: [] });
 });
 
-export const refuse = (sentence: string): void =>
+const refuse = (sentence: string): void =>
   setState(({ refusals }) => ({
     refusals: [...new Set([...refusals, sentence])],
   }));
@@ -50,18 +56,32 @@ export const refuseFile = (fileName: string, error: unknown): void =>
 
 export const dismissRefusals = (): void => setState({ refusals: [] });
 
+/** The mix's items and then the pending ones, in pick order. */
+export const picksOf = (
+  media: MediaItem[],
+  pending: PendingPick[],
+): Picked[] => [
+  ...media.map((item) => ({
+    asset: { ...item, id: item.assetId },
+    state: item.missing ? ("missing" as const) : ("ready" as const),
+  })),
+  ...pending.map(({ asset }) => ({ asset, state: "pending" as const })),
+];
+
+const pickedAssets = (): LibraryAsset[] =>
+  picksOf(useMixStore.getState().mix.media, getState().pending).map(
+    ({ asset }) => asset,
+  );
+
+export const hasRoomFor = ({ kind }: LibraryAsset): boolean =>
+  hasRoom(pickedAssets(), kind, currentTier());
+
 /** Resolves once the asset is in the mix, or has been refused. */
 export async function pick(asset: LibraryAsset): Promise<void> {
-  const { media } = useMixStore.getState().mix;
-  const { pending } = getState();
-  const picks = [
-    ...media.map(({ assetId, kind }) => ({ id: assetId, kind })),
-    ...pending.map((waiting) => waiting.asset),
-  ];
-  if (picks.some(({ id }) => id === asset.id)) return;
-  if (!hasRoom(picks, asset.kind, currentTier())) return block(asset.kind);
+  if (pickedAssets().some(({ id }) => id === asset.id)) return;
+  if (!hasRoomFor(asset)) return block(asset.kind);
   const next = { asset, controller: new AbortController() };
-  setState({ pending: [...pending, next] });
+  setState(({ pending }) => ({ pending: [...pending, next] }));
   lastPick = lastPick.then(() => bringIn(next));
   return lastPick;
 }

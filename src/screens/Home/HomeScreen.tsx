@@ -58,7 +58,7 @@ export function HomeScreen(): ReactElement {
           Your clips,{"\n"}cut <Text style={styles.stress}>to the beat.</Text>
         </Text>
         <Text style={styles.promise}>
-          Pick videos, photos and a song. Nothing leaves your device.
+          Pick videos, photos and a song.{"\n"}Nothing leaves your device.
         </Text>
       </View>
       <RecentProjects />

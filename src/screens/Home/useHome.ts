@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { stackOnHome, stepsOf } from "@/navigation/resumeMix";
 import { samples } from "@/services/samples/samples";
 import type { Samples } from "@/services/samples/types";
 import { startNewMix } from "@/store/drafts";
@@ -7,27 +8,11 @@ import { useMixStore } from "@/store/mixStore";
 import { pick } from "@/store/picking";
 import { chooseTrack } from "@/store/songChoice";
 
-/** The screens that the samples skip stay behind, for Back to lead through. */
-const WAY = [
-  "Home",
-  "MediaPicker",
-  "SongPicker",
-  "Options",
-  "Analysis",
-] as const;
-
 interface HomeView {
   isLoadingSamples: boolean;
   newMix(): void;
   /** null where there are no samples. */
   trySamples: (() => void) | null;
-}
-
-/** A step that has failed ends the way, since its screen says why. */
-function stepsPassed(): number {
-  const { media, song } = useMixStore.getState().mix;
-  if (media.length === 0) return WAY.indexOf("MediaPicker");
-  return WAY.indexOf(song ? "Analysis" : "SongPicker");
 }
 
 export function useHome(): HomeView {
@@ -42,9 +27,10 @@ export function useHome(): HomeView {
       await Promise.all([...assets.map(pick), chooseTrack(track)]);
       setIsLoadingSamples(false);
       if (!navigation.isFocused()) return;
-      const index = stepsPassed();
-      const routes = WAY.slice(0, index + 1).map((name) => ({ name }));
-      navigation.reset({ index, routes });
+      stackOnHome(
+        navigation,
+        stepsOf(useMixStore.getState().mix, ["Analysis"]),
+      );
     };
 
   return {

@@ -12,6 +12,7 @@ import { dismissRefusals, usePickingStore } from "@/store/picking";
 import { colours } from "@/theme/colours";
 import { radius, space, type } from "@/theme/theme";
 import { LibraryContent } from "./LibraryContent";
+import { PickTray } from "./PickTray";
 import { useLibrary } from "./useLibrary";
 import { useOwnFiles } from "./useOwnFiles";
 import { usePicks } from "./usePicks";
@@ -19,21 +20,24 @@ import { usePicks } from "./usePicks";
 export function MediaPickerScreen(): ReactElement {
   const { navigate } = useNavigation();
   const library = useLibrary();
-  const { marks, tally, isBusy } = usePicks();
+  const { picks, marks, tally } = usePicks();
   const { choose, isDragOver } = useOwnFiles();
   const waiting = useAddingStore((state) => state.waiting);
   const refusals = usePickingStore((state) => state.refusals);
   const access = library.listing?.access;
-  const isReading = isBusy || waiting > 0;
+  const isReading =
+    waiting > 0 || picks.some(({ state }) => state === "pending");
+  const hasAnyReady = picks.some(({ state }) => state === "ready");
   const footer = (
     <>
+      {picks.length > 0 && <PickTray picks={picks} />}
       <Text role="status" style={styles.tally}>
         {waiting > 0 ? `Adding files, ${waiting} to go` : tally}
       </Text>
       <ActionButton
         label="Next"
         loading={isReading}
-        disabled={isReading || marks.size === 0}
+        disabled={isReading || !hasAnyReady}
         onPress={() => navigate("SongPicker")}
       />
     </>

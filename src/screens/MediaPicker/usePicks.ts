@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { limitOf, pickCount } from "@/mix/picks";
 import { useTier } from "@/store/entitlementStore";
 import { useMixStore } from "@/store/mixStore";
-import { usePickingStore } from "@/store/picking";
+import { picksOf, usePickingStore, type Picked } from "@/store/picking";
 
 export interface PickMark {
   /** In pick order, from 1. */
@@ -11,11 +11,11 @@ export interface PickMark {
 }
 
 interface Picks {
+  picks: Picked[];
   /** By asset id. */
   marks: Map<string, PickMark>;
   /** The counts against the tier's limits. */
   tally: string;
-  isBusy: boolean;
 }
 
 export function usePicks(): Picks {
@@ -23,19 +23,17 @@ export function usePicks(): Picks {
   const pending = usePickingStore((state) => state.pending);
   const tier = useTier();
   return useMemo(() => {
-    const picks = [
-      ...media.map(({ assetId, kind }) => ({ id: assetId, kind })),
-      ...pending.map(({ asset }) => asset),
-    ];
+    const picks = picksOf(media, pending);
     const marks = new Map(
-      picks.map(({ id }, index) => [
-        id,
-        { place: index + 1, isPending: index >= media.length },
+      picks.map(({ asset, state }, index) => [
+        asset.id,
+        { place: index + 1, isPending: state === "pending" },
       ]),
     );
+    const assets = picks.map(({ asset }) => asset);
     const tally = (["video", "photo"] as const)
-      .map((kind) => pickCount(picks, kind, limitOf(tier, kind)))
+      .map((kind) => pickCount(assets, kind, limitOf(tier, kind)))
       .join(" · ");
-    return { marks, tally, isBusy: pending.length > 0 };
+    return { picks, marks, tally };
   }, [media, pending, tier]);
 }

@@ -2,31 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, Text } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
-import { Choice, type Option } from "@/components/Choice";
+import { Choice } from "@/components/Choice";
 import { Favourites } from "@/components/favourites/Favourites";
 import { LookPickers } from "@/components/looks/LookPickers";
+import { FORMATS, FRAMINGS } from "@/components/frameOptions";
 import { ResolutionChoice } from "@/components/ResolutionChoice";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { StepHeading } from "@/components/StepHeading";
 import { useIsPhone } from "@/hooks/useIsPhone";
 import { pickSummary } from "@/mix/picks";
-import type { Format, Settings } from "@/mix/schema/settings";
+import type { Settings } from "@/mix/schema/settings";
 import { editDraft, rememberSettings } from "@/store/drafts";
 import { useMixStore } from "@/store/mixStore";
 import { space, type } from "@/theme/theme";
 import { LengthChoice } from "./LengthChoice";
 import { StrictTimelineSwitch } from "./StrictTimelineSwitch";
-
-const FORMATS: Option<Format>[] = [
-  { value: "9:16", label: "Portrait 9:16", icon: "crop-portrait" },
-  { value: "16:9", label: "Landscape 16:9", icon: "crop-landscape" },
-];
-
-const FRAMINGS: Option<Settings["framing"]>[] = [
-  { value: "fill", label: "Fill format", icon: "arrow-expand-all" },
-  { value: "whole", label: "Whole frame", icon: "fit-to-screen-outline" },
-];
 
 const FRAMING_HINTS: Record<Settings["framing"], string> = {
   fill: "Crops each clip to the format and follows the action.",
@@ -77,6 +68,11 @@ export function OptionsScreen(): ReactElement {
             value={project.format}
             onChange={(format) => change({ format })}
           />
+          {!offersFormats && (
+            <Text style={type.quiet}>
+              On a phone, 16:9 is in the Pro editor.
+            </Text>
+          )}
         </Section>
         <Section caption="Framing">
           <Choice

@@ -2,9 +2,9 @@ import { Fault } from "@/mix/fault";
 import { shelf } from "../ownFiles/shelf.web";
 import { samples, sampleUri } from "../samples/samples.web";
 import { standIns } from "../standIns.web";
+import { isSameFile } from "./sameFile";
 import type { LibraryAsset, MediaLibrary } from "./types";
 
-const SAME_LENGTH_SEC = 0.5;
 /** Marks the id that an asset goes by once the stand-in has moved it. */
 const MOVED = "moved:";
 
@@ -80,13 +80,10 @@ export const library: MediaLibrary = {
     return isAmong(standIns().cloudFiles, found.asset) ? "cloud" : "device";
   },
 
-  async findByFile({ kind, fileName, durationSec }) {
+  async findByFile(file) {
     const own = (await shelf.all()).map((entry) => entry.asset);
-    const match = visibleOf([...own, ...samples.assets]).find(
-      (asset) =>
-        asset.kind === kind &&
-        asset.fileName === fileName &&
-        Math.abs(asset.durationSec - durationSec) < SAME_LENGTH_SEC,
+    const match = visibleOf([...own, ...samples.assets]).find((asset) =>
+      isSameFile(asset, file),
     );
     return match ?? null;
   },

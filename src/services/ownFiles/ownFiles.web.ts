@@ -16,10 +16,17 @@ const THUMBNAIL_SIDE = 400;
 /** The file is checked where it lies, so that a refusal copies nothing. */
 async function shelve(file: File, fingerprint: string): Promise<LibraryAsset> {
   const id = shelf.newId();
-  const usable = (await heicAsJpeg(file)) ?? file;
-  const url = URL.createObjectURL(usable);
+  let usable: Blob = file;
+  let url = URL.createObjectURL(file);
+  const convert = async (): Promise<string | null> => {
+    const jpeg = await heicAsJpeg(file);
+    if (!jpeg) return null;
+    URL.revokeObjectURL(url);
+    [usable, url] = [jpeg, URL.createObjectURL(jpeg)];
+    return url;
+  };
   try {
-    const { kind, durationSec } = await inspectMedia(id, url, async () => null);
+    const { kind, durationSec } = await inspectMedia(id, url, convert);
     const atSec = Math.min(1, durationSec / 2);
     const thumbnail = await engine.api.thumbnail(id, atSec, THUMBNAIL_SIDE);
     const asset = { id, kind, fileName: file.name, durationSec };
