@@ -32,8 +32,7 @@ function LossList({ fileNames, songTitle }: Losses): ReactElement {
       </RowGroup>
       {fileNames.length > 0 && (
         <Text style={type.quiet}>
-          The mix goes on without {counted(fileNames.length, "item")}. Whatever
-          comes back to your library returns to its place.
+          {counted(fileNames.length, "item")} could not be found. Whatever comes back to your library returns to its place in the mix.
         </Text>
       )}
       {songTitle && (

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { TIERS } from "@/mix/tiers";
 import { useTier } from "@/store/entitlementStore";
 import { useProjectsStore } from "@/store/projectsStore";
+import { TARGET } from "@/theme/theme";
 import { Icon } from "../Icon";
 import { ListRow } from "../ListRow";
 import { RowGroup } from "../RowGroup";
@@ -27,10 +29,12 @@ export function RecentProjects(): ReactElement | null {
         ))}
         <ListRow
           title="All projects"
-          leading={<Icon name="folder-outline" />}
+          leading={<View style={styles.icon}><Icon name="folder-outline" /></View>}
           onPress={() => navigate("Projects")}
         />
       </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ icon: { width: TARGET, alignItems: "center" } });

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
@@ -11,6 +12,7 @@ import {
   usePurchaseStore,
 } from "@/store/purchaseStore";
 import { useUpgradeStore } from "@/store/upgradeStore";
+import { space } from "@/theme/theme";
 
 export function PurchaseSection(): ReactElement {
   const { isBusy, answer } = usePurchaseStore();
@@ -18,7 +20,8 @@ export function PurchaseSection(): ReactElement {
   useEffect(clearAnswer, [isSheetOpen]);
   return (
     <Section caption="Purchases">
-      <RowGroup>
+<View style={styles.parts}>
+<RowGroup>
         <ListRow title="Your tier" trailing={<TierBadge />} />
       </RowGroup>
       {answer && !isSheetOpen && <Notice {...answer} />}
@@ -29,6 +32,9 @@ export function PurchaseSection(): ReactElement {
         disabled={isBusy}
         onPress={restorePurchases}
       />
+</View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ parts: { gap: space.sm } });
