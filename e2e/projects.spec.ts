@@ -129,3 +129,33 @@ test("the Editor's changes outlive an update, a reload and a duplicate", async (
   await expect(page.getByText("Missing from this mix")).toBeHidden();
   expect(await savedMixes(page)).toHaveLength(1);
 });
+
+test("a failed save is shown until it works, and closing the page saves", async ({ page }) => {
+  await openApp(page);
+  await prepareMix(page, recipe());
+  const disk = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The disk is full.", "QuotaExceededError");
+    };
+    return { mend: () => void (IDBObjectStore.prototype.put = put) };
+  });
+  await choice(page, "Resolution", "720p").click();
+  await expect(page.getByRole("alert")).toContainText("not saved");
+  await page.screenshot({ path: "/tmp/pro/d1.png" });
+  await disk.evaluate(({ mend }) => mend());
+  await button(page, "Retry").click();
+  await expect(page.getByRole("alert")).toBeHidden();
+
+  await Promise.all([
+    page.waitForEvent("load"),
+    choice(page, "Framing", "Whole frame").evaluate((chip: HTMLElement) => {
+      chip.click();
+      location.reload();
+    }),
+  ]);
+  await page.waitForTimeout(1500); await page.screenshot({ path: "/tmp/pro/d2.png" });
+  await button(page, "Continue draft").click();
+  await expect(choice(page, "Resolution", "720p")).toBeChecked();
+  await expect(choice(page, "Framing", "Whole frame")).toBeChecked();
+});

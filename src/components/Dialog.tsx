@@ -51,8 +51,9 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, alignItems: "center" },
+  modal: { margin: 0 },
   card: {
+    alignSelf: "center",
     width: "90%",
     maxWidth: 440,
     maxHeight: "90%",

@@ -11,6 +11,7 @@ import { RowGroup } from "../RowGroup";
 import { Section } from "../Section";
 import { LatestDraft } from "./LatestDraft";
 import { ProjectRow } from "./ProjectRow";
+import { UnreadableProjects } from "./UnreadableProjects";
 
 const RECENT_COUNT = 3;
 
@@ -19,7 +20,7 @@ export function RecentProjects(): ReactElement | null {
   const { navigate } = useNavigation();
   const { hasProTools } = TIERS[useTier()];
   const { mixes, unreadable } = useProjectsStore();
-  if (!hasProTools) return <LatestDraft />;
+  if (!hasProTools) return <><LatestDraft /><UnreadableProjects /></>;
   if (mixes.length + unreadable.length === 0) return null;
   return (
     <Section caption="Recent projects">

@@ -1,20 +1,13 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
-import { Icon } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
-import { ManageDialog } from "@/components/ManageDialog";
 import { ProjectRow } from "@/components/projects/ProjectRow";
+import { UnreadableProjects } from "@/components/projects/UnreadableProjects";
 import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
-import { Section } from "@/components/Section";
-import { deleteProjects } from "@/store/projects";
 import { useProjectsStore } from "@/store/projectsStore";
-import { colours } from "@/theme/colours";
-
-const UNREADABLE = "Unreadable project";
 
 export function ProjectsScreen(): ReactElement {
-  const { mixes, unreadable } = useProjectsStore();
+  const mixes = useProjectsStore((state) => state.mixes);
   return (
     <Screen title="Projects" scrolls>
       {mixes.length > 0 ? (
@@ -30,33 +23,7 @@ export function ProjectsScreen(): ReactElement {
           text="Start a new mix from Home. It is saved here as you work."
         />
       )}
-      {unreadable.length > 0 && (
-        <Section caption="Cannot be opened">
-          <RowGroup>
-            {unreadable.map(({ id, problem }) => (
-              <ListRow
-                key={id}
-                title={UNREADABLE}
-                detail={problem}
-                leading={
-                  <Icon
-                    name="alert-outline"
-                    size={24}
-                    colour={colours.caution}
-                  />
-                }
-                trailing={
-                  <ManageDialog
-                    name={UNREADABLE}
-                    warning="Delete this project's file for good?"
-                    onDelete={() => deleteProjects([id])}
-                  />
-                }
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <UnreadableProjects />
     </Screen>
   );
 }
