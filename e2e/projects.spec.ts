@@ -130,7 +130,9 @@ test("the Editor's changes outlive an update, a reload and a duplicate", async (
   expect(await savedMixes(page)).toHaveLength(1);
 });
 
-test("a failed save is shown until it works, and closing the page saves", async ({ page }) => {
+test("a failed save is shown until it works, and closing the page saves", async ({
+  page,
+}) => {
   await openApp(page);
   await prepareMix(page, recipe());
   const disk = await page.evaluateHandle(() => {
@@ -154,7 +156,8 @@ test("a failed save is shown until it works, and closing the page saves", async 
       location.reload();
     }),
   ]);
-  await page.waitForTimeout(1500); await page.screenshot({ path: "/tmp/pro/d2.png" });
+  await page.waitForTimeout(1500);
+  await page.screenshot({ path: "/tmp/pro/d2.png" });
   await button(page, "Continue draft").click();
   await expect(choice(page, "Resolution", "720p")).toBeChecked();
   await expect(choice(page, "Framing", "Whole frame")).toBeChecked();

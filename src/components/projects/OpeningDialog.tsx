@@ -32,7 +32,8 @@ function LossList({ fileNames, songTitle }: Losses): ReactElement {
       </RowGroup>
       {fileNames.length > 0 && (
         <Text style={type.quiet}>
-          {counted(fileNames.length, "item")} could not be found. Whatever comes back to your library returns to its place in the mix.
+          {counted(fileNames.length, "item")} could not be found. Whatever comes
+          back to your library returns to its place in the mix.
         </Text>
       )}
       {songTitle && (

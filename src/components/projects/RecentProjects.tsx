@@ -20,7 +20,13 @@ export function RecentProjects(): ReactElement | null {
   const { navigate } = useNavigation();
   const { hasProTools } = TIERS[useTier()];
   const { mixes, unreadable } = useProjectsStore();
-  if (!hasProTools) return <><LatestDraft /><UnreadableProjects /></>;
+  if (!hasProTools)
+    return (
+      <>
+        <LatestDraft />
+        <UnreadableProjects />
+      </>
+    );
   if (mixes.length + unreadable.length === 0) return null;
   return (
     <Section caption="Recent projects">
@@ -30,7 +36,11 @@ export function RecentProjects(): ReactElement | null {
         ))}
         <ListRow
           title="All projects"
-          leading={<View style={styles.icon}><Icon name="folder-outline" /></View>}
+          leading={
+            <View style={styles.icon}>
+              <Icon name="folder-outline" />
+            </View>
+          }
           onPress={() => navigate("Projects")}
         />
       </RowGroup>
@@ -38,4 +48,6 @@ export function RecentProjects(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ icon: { width: TARGET, alignItems: "center" } });
+const styles = StyleSheet.create({
+  icon: { width: TARGET, alignItems: "center" },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { LabelPanel } from "@/components/labels/LabelPanel";
+import { LookPickers } from "@/components/looks/LookPickers";
 import { Tabs } from "@/components/Tabs";
 import { colours } from "@/theme/colours";
 import { space } from "@/theme/theme";
@@ -28,6 +29,7 @@ export function MixPanel({
       </View>
       <View role="tabpanel" aria-label={tab} style={styles.body}>
         {tab === "Labels" && <LabelPanel />}
+        {tab === "Looks" && <LookPickers compact />}
         {tab === "Format" && <FormatPanel onFrameChanged={onFrameChanged} />}
       </View>
     </>

@@ -20,19 +20,19 @@ export function PurchaseSection(): ReactElement {
   useEffect(clearAnswer, [isSheetOpen]);
   return (
     <Section caption="Purchases">
-<View style={styles.parts}>
-<RowGroup>
-        <ListRow title="Your tier" trailing={<TierBadge />} />
-      </RowGroup>
-      {answer && !isSheetOpen && <Notice {...answer} />}
-      <ActionButton
-        label="Restore purchases"
-        kind="plain"
-        loading={isBusy}
-        disabled={isBusy}
-        onPress={restorePurchases}
-      />
-</View>
+      <View style={styles.parts}>
+        <RowGroup>
+          <ListRow title="Your tier" trailing={<TierBadge />} />
+        </RowGroup>
+        {answer && !isSheetOpen && <Notice {...answer} />}
+        <ActionButton
+          label="Restore purchases"
+          kind="plain"
+          loading={isBusy}
+          disabled={isBusy}
+          onPress={restorePurchases}
+        />
+      </View>
     </Section>
   );
 }
