@@ -1,8 +1,10 @@
 import Slider from "@react-native-community/slider";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { clamp } from "@/mix/math";
 import { colours } from "@/theme/colours";
 import { space, TARGET, type } from "@/theme/theme";
+import { stepping } from "./stepping";
 
 interface ValueSliderProps {
   label: string;
@@ -17,6 +19,12 @@ interface ValueSliderProps {
 }
 
 export function ValueSlider(props: ValueSliderProps): ReactElement {
+  const step = (steps: number): void => {
+    const moved = props.value + steps * props.step;
+    const value = clamp(Number(moved.toFixed(6)), props.least, props.most);
+    props.onChange(value);
+    props.onRelease?.(value);
+  };
   return (
     <View style={styles.row}>
       <Text style={type.quiet}>{props.label}</Text>
@@ -26,6 +34,7 @@ export function ValueSlider(props: ValueSliderProps): ReactElement {
         aria-valuemax={props.most}
         aria-valuenow={props.value}
         aria-valuetext={props.valueText}
+        {...stepping(step)}
         value={props.value}
         minimumValue={props.least}
         maximumValue={props.most}
