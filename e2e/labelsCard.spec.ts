@@ -63,6 +63,9 @@ test("the label card", async ({ page }) => {
   await test.step("puts emoji at the caret, by category, search and skin tone", async () => {
     await page.keyboard.press("ArrowLeft");
     await tab("Emoji").click();
+    await tab("Smileys").hover();
+    await page.mouse.wheel(0, 500);
+    await expect(tab("Flags")).toBeInViewport();
     await tab("Food").click();
     await button(page, "grapes").click();
     await button(page, "lemon").click();

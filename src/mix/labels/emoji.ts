@@ -1,3 +1,5 @@
+import { charactersOf } from "./text";
+
 /** The fields of an Emojibase record that are used here. */
 export interface EmojiRecord {
   emoji: string;
@@ -12,9 +14,12 @@ export interface EmojiRecord {
   skins?: EmojiRecord[];
 }
 
-export interface Emoji {
+export interface Pickable {
   emoji: string;
   name: string;
+}
+
+export interface Emoji extends Pickable {
   group: number;
   /** In lower case: those of its name, then its keywords. */
   words: string[];
@@ -22,6 +27,12 @@ export interface Emoji {
 
 /** Swatches of skin and hair, which are parts of other emoji. */
 const COMPONENTS = 2;
+
+/** These fill up the recent ones, so that the picker never opens empty. */
+const POPULAR = charactersOf(
+  "❤️😍😂🔥🎉✨🥳😎🥰🤩😭🤯💯⭐🌈☀️🌴🌊🏔️✈️📍🎂🥂🍕🎶🎬📸⚽🏆💍🌸🐶🐱👀💥🚀",
+);
+const RECENT_COUNT = 40;
 
 const wordsOf = (text: string): string[] =>
   text
@@ -47,6 +58,19 @@ export function offeredEmoji(
       const toned = skins.find((skin) => skin.tone === tone && isDrawn(skin));
       const words = wordsOf([label, ...tags].join(" "));
       return { emoji: toned?.emoji ?? emoji, name: label, group, words };
+    });
+}
+
+/** `used` may be in other skin tones than `all`, and keep theirs. */
+export function recentEmoji(all: Emoji[], used: string[]): Pickable[] {
+  const bare = (emoji: string): string =>
+    emoji.replace(/\p{Emoji_Modifier}|\ufe0f/gu, "");
+  const known = new Map(all.map((one) => [bare(one.emoji), one]));
+  return [...new Set([...used, ...POPULAR])]
+    .slice(0, RECENT_COUNT)
+    .flatMap((emoji) => {
+      const name = known.get(bare(emoji))?.name;
+      return name ? { emoji, name } : [];
     });
 }
 

@@ -95,7 +95,7 @@ export function snap(
 const STEP = { move: 0.02, scale: 1.1, turn: 15 };
 
 /** What buttons, keys and screen readers do in place of a gesture. */
-export const NUDGES = {
+const NUDGES = {
   left: ({ x }) => ({ x: x - STEP.move }),
   right: ({ x }) => ({ x: x + STEP.move }),
   up: ({ y }) => ({ y: y - STEP.move }),

@@ -34,7 +34,7 @@ export function contrast(one: string, other: string): number {
 }
 
 /** Black or white, whichever stands out more. */
-export const inkOn = (colour: string): string =>
+const inkOn = (colour: string): string =>
   contrast(colour, DARK) >= contrast(colour, LIGHT) ? DARK : LIGHT;
 
 interface Inks {

@@ -6,7 +6,7 @@ import { turned, type Box, type Point } from "./placement";
 /** All lengths here are in points. */
 export const HANDLE_RADIUS = 11;
 const THUMB = 44;
-const FRAME = { padding: 4, least: 30 };
+const FRAME = { padding: 5, least: 40 };
 
 /** Where each handle sits on the selection frame, from its centre. */
 const CORNERS = { remove: [-1, -1], edit: [1, -1], resize: [1, 1] } as const;

@@ -1,25 +1,20 @@
 import { memo, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, Text, View } from "react-native";
-import type { Emoji } from "@/mix/labels/emoji";
+import type { Pickable } from "@/mix/labels/emoji";
 import { labelFonts } from "@/services/labelFonts/labelFonts";
 import { colours } from "@/theme/colours";
 import { TARGET, type } from "@/theme/theme";
 import { Tappable } from "../../Tappable";
 
-export type Pickable = Pick<Emoji, "emoji" | "name">;
-
 interface EmojiGridProps {
   emoji: Pickable[];
   height: number;
-  /** Shown when there are none. */
-  emptyText: string;
   onPick: (emoji: string) => void;
 }
 
 export const EmojiGrid = memo(function EmojiGrid({
   emoji,
   height,
-  emptyText,
   onPick,
 }: EmojiGridProps): ReactElement {
   const [width, setWidth] = useState(0);
@@ -43,7 +38,11 @@ export const EmojiGrid = memo(function EmojiGrid({
           initialNumToRender={5}
           windowSize={5}
           keyboardShouldPersistTaps="always"
-          ListEmptyComponent={<Text style={styles.empty}>{emptyText}</Text>}
+          ListEmptyComponent={
+            <Text style={styles.empty}>
+              No emoji by that name. Try another word.
+            </Text>
+          }
           renderItem={({ item }) => (
             <Tappable
               aria-label={item.name}

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
-import { searchEmoji } from "@/mix/labels/emoji";
+import { recentEmoji, searchEmoji, type Pickable } from "@/mix/labels/emoji";
 import { clamp } from "@/mix/math";
 import { emojiInTone } from "@/services/labelFonts/emojiList";
 import { useHabitStore } from "@/store/labels/habitStore";
@@ -8,7 +8,7 @@ import { colours } from "@/theme/colours";
 import { TARGET } from "@/theme/theme";
 import { CardHeader } from "./CardHeader";
 import { EmojiBar, RECENT } from "./EmojiBar";
-import { EmojiGrid, type Pickable } from "./EmojiGrid";
+import { EmojiGrid } from "./EmojiGrid";
 import { fieldStyles } from "./fieldStyles";
 
 interface EmojiTabProps {
@@ -30,7 +30,7 @@ export function EmojiTab({
   const skinTone = useHabitStore((state) => state.skinTone);
   // As they were on opening, so that none moves away under the finger.
   const [recent, setRecent] = useState(useHabitStore.getState().recentEmoji);
-  const [group, setGroup] = useState(recent.length > 0 ? RECENT : 0);
+  const [group, setGroup] = useState(RECENT);
   const [query, setQuery] = useState("");
   const isSearching = query.trim() !== "";
 
@@ -38,10 +38,7 @@ export function EmojiTab({
   const shown = useMemo((): Pickable[] => {
     if (isSearching) return searchEmoji(all, query);
     if (group !== RECENT) return all.filter((one) => one.group === group);
-    return recent.map(
-      (emoji) =>
-        all.find((one) => one.emoji === emoji) ?? { emoji, name: emoji },
-    );
+    return recentEmoji(all, recent);
   }, [all, group, isSearching, query, recent]);
 
   return (
@@ -68,11 +65,6 @@ export function EmojiTab({
         key={isSearching ? query : group}
         emoji={shown}
         height={gridHeight(room)}
-        emptyText={
-          isSearching
-            ? "No emoji by that name. Try another word."
-            : "Emoji that you use show up here."
-        }
         onPick={onPick}
       />
       <EmojiBar

@@ -21,6 +21,11 @@ const ALIGNMENTS = {
   right: { label: "Alignment: right", next: "center" },
 } as const;
 
+const COLOURS = SWATCHES.map(({ colour }) => colour);
+
+const middleOf = (all: readonly string[], one: string): number =>
+  (all.indexOf(one) + 0.5) / all.length;
+
 interface StyleRowsProps {
   style: LabelStyle;
   sideBySide: boolean;
@@ -42,7 +47,7 @@ export function StyleRows({
           icon={`format-align-${style.align}`}
           onPress={() => onChange({ align: alignment.next })}
         />
-        <KeyRow label="Font">
+        <KeyRow label="Font" chosenAt={middleOf(FONT_IDS, style.fontId)}>
           {FONT_IDS.map((fontId) => (
             <Key
               key={fontId}
@@ -57,13 +62,14 @@ export function StyleRows({
             >
               <Text
                 maxFontSizeMultiplier={1.2}
-                style={{
-                  fontFamily: labelFonts.family(fontId),
-                  fontSize: 14 * FONTS[fontId].size,
-                  color:
-                    fontId === style.fontId ? colours.background : colours.text,
-                  paddingHorizontal: 10,
-                }}
+                style={[
+                  styles.fontName,
+                  fontId === style.fontId && styles.chosenFontName,
+                  {
+                    fontFamily: labelFonts.family(fontId),
+                    fontSize: 14 * FONTS[fontId].size,
+                  },
+                ]}
               >
                 {FONTS[fontId].name}
               </Text>
@@ -84,7 +90,7 @@ export function StyleRows({
           ))}
         </View>
         <View style={styles.divider} />
-        <KeyRow label="Colour">
+        <KeyRow label="Colour" chosenAt={middleOf(COLOURS, style.colour)}>
           {SWATCHES.map(({ name, colour }) => (
             <Key
               key={name}
@@ -117,6 +123,8 @@ const styles = StyleSheet.create({
   },
   font: { height: 34, backgroundColor: colours.raised[1] },
   chosenFont: { backgroundColor: colours.onPrimary },
+  fontName: { paddingHorizontal: 10, color: colours.text },
+  chosenFontName: { color: colours.background },
   ring: {
     borderRadius: radius.pill,
     borderWidth: 2,

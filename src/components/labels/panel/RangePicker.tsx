@@ -11,6 +11,7 @@ import type { Cut } from "@/mix/schema/cut";
 import { colours } from "@/theme/colours";
 import { space, type } from "@/theme/theme";
 import { Choice } from "../../Choice";
+import { SIDEWAYS } from "../sideways";
 import { MiniTimeline } from "./MiniTimeline";
 import { RangeTile, TILE_PITCH } from "./RangeTile";
 
@@ -74,7 +75,7 @@ export function RangePicker({
         onChange={choose}
       />
       <FlatList
-        horizontal
+        {...SIDEWAYS}
         data={cuts}
         extraData={[range, anchor]}
         keyExtractor={(cut) => cut.id}
@@ -85,7 +86,6 @@ export function RangePicker({
         })}
         initialScrollIndex={firstShown}
         windowSize={3}
-        showsHorizontalScrollIndicator={false}
         style={styles.tiles}
         renderItem={({ item, index }) => (
           <RangeTile

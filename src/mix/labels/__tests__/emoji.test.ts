@@ -1,6 +1,6 @@
 import records from "emojibase-data/en/data.json";
 import { expect, it } from "vitest";
-import { offeredEmoji, searchEmoji } from "../emoji";
+import { offeredEmoji, recentEmoji, searchEmoji } from "../emoji";
 import { charactersOf, isOnlyEmoji } from "../text";
 
 const all = offeredEmoji(records, 17, 0);
@@ -28,6 +28,13 @@ it("puts the skin tone on those that take one", () => {
   const medium = offeredEmoji(records, 17, 3);
   expect(found("thumbs up", medium)[0]).toBe("👍🏽");
   expect(found("pizza", medium)[0]).toBe("🍕");
+});
+
+it("lists the recent ones first, in their own tone, and then popular ones", () => {
+  const recent = recentEmoji(all, ["👍🏽", "🎉"]);
+  expect(recent[0]).toEqual({ emoji: "👍🏽", name: "thumbs up" });
+  expect(recent.filter(({ emoji }) => emoji === "🎉")).toEqual([recent[1]]);
+  expect(recent.length).toBeGreaterThan(30);
 });
 
 it("searches names and keywords, whatever the case or accents", () => {
