@@ -23,6 +23,18 @@ const file = (name: string, buffer: Buffer) => ({
 });
 const renamed = (path: string, name: string) => file(name, readFileSync(path));
 
+/** Runs in the page. */
+async function savedDocuments() {
+  const opening = indexedDB.open("beatcut-documents");
+  await new Promise((done) => (opening.onsuccess = done));
+  const reading = opening.result
+    .transaction("documents")
+    .objectStore("documents")
+    .getAll();
+  await new Promise((done) => (reading.onsuccess = done));
+  return reading.result.join();
+}
+
 test("unusable files are named with the reason, and the rest are picked in order", async ({
   page,
 }) => {
@@ -187,6 +199,7 @@ test("a reload brings back the draft with its files, and going back loses no cho
     song: clickSong(),
     options,
   });
+  await expect.poll(() => page.evaluate(savedDocuments)).toContain('"whole"');
   await page.reload();
   await button(page, "Continue draft").click();
   await button(page, "Back").click();
