@@ -1,3 +1,4 @@
+import { checkPhoneBundle } from "./checkPhoneBundle";
 import { expo } from "./expo";
 
 // Bytecode is left out: its compiler does not run on every computer.
@@ -8,7 +9,10 @@ expo(
   "--platform",
   "android",
   "--no-bytecode",
+  "--source-maps",
   "--output-dir",
   "generated/phones",
 );
+for (const platform of ["ios", "android"])
+  checkPhoneBundle("generated/phones", platform);
 console.log("The iOS and Android bundles are in generated/phones/.");
