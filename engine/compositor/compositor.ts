@@ -76,7 +76,7 @@ export class Compositor {
     const film = this.studio?.film;
     const frame = film
       ? this.readBack(film, timestamp)
-      : new VideoFrame(this.canvas, { timestamp, alpha: "discard" });
+      : await this.snapshot(timestamp);
     if (this.studio && !this.context.gl.isContextLost()) return frame;
     frame.close();
     throw new Fault("interrupted", "The system interrupted the drawing.");
@@ -85,6 +85,14 @@ export class Compositor {
   dispose(): void {
     this.studio = null;
     this.context.dispose();
+  }
+
+  /** In WebKit, a frame made straight from a WebGL canvas is upside down. */
+  private async snapshot(timestamp: number): Promise<VideoFrame> {
+    const bitmap = await createImageBitmap(this.canvas);
+    const frame = new VideoFrame(bitmap, { timestamp, alpha: "discard" });
+    bitmap.close();
+    return frame;
   }
 
   private readBack(film: Plate, timestamp: number): VideoFrame {
