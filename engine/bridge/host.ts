@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from "base64-js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import type { EngineApi, FileId, HostApi } from "../protocol";
 import { connect } from "../rpc";
 import { wire } from "./wire";
@@ -24,7 +24,7 @@ export async function readFromHost(
   end: number,
 ): Promise<Uint8Array> {
   const bytes = await host.read(file, start, end);
-  return typeof bytes === "string" ? toByteArray(bytes) : bytes;
+  return typeof bytes === "string" ? fromBase64(bytes) : bytes;
 }
 
 export function writeToHost(
@@ -33,6 +33,6 @@ export function writeToHost(
   bytes: Uint8Array,
 ): Promise<void> {
   // A view would carry its whole buffer across.
-  const carried = wire.isText ? fromByteArray(bytes) : bytes.slice();
+  const carried = wire.isText ? toBase64(bytes) : bytes.slice();
   return host.write(file, position, carried);
 }

@@ -1,4 +1,4 @@
-import { toByteArray } from "base64-js";
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import {
   BufferSource,
   Input,
@@ -38,7 +38,7 @@ export async function showsHdr(): Promise<boolean> {
 
 async function decodeChart(): Promise<VideoSample | null> {
   for (const chart of CHARTS) {
-    const source = new BufferSource(toByteArray(chart));
+    const source = new BufferSource(fromBase64(chart));
     const input = new Input({ source, formats: [MP4] });
     const track = (await input.getPrimaryVideoTrack())!;
     if (await canDecode(track)) return new VideoSampleSink(track).getSample(0);
