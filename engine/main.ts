@@ -1,8 +1,8 @@
+import pLimit from "p-limit";
 import { analyseSong } from "./audio/analyseSong";
 import { probeSong } from "./audio/song";
 import { serve } from "./bridge/host";
-import { decodableCodecs, encodableResolutions } from "./device/codecs";
-import { showsHdr } from "./device/hdrTest";
+import { checkDevice } from "./device/checkDevice";
 import { exportMix } from "./export/exportMix";
 import { cancelJob, runJob } from "./jobs/jobs";
 import { forgetClip } from "./media/clip";
@@ -13,13 +13,11 @@ import { Player } from "./playback/player";
 import { forgetSurvey, surveyMedia } from "./shots/surveyMedia";
 
 const player = new Player();
+/** Two at once could each hold a decoder that the other waits for. */
+const exportQueue = pLimit(1);
 
 serve({
-  checkDevice: async () => ({
-    decodes: await decodableCodecs(),
-    resolutions: await encodableResolutions(),
-    showsHdr: await showsHdr(),
-  }),
+  checkDevice,
   probeMedia,
   probeSong,
   thumbnail,
@@ -32,10 +30,12 @@ serve({
 
   analyseSong: (id, file) => runJob(id, (job) => analyseSong(job, file)),
   surveyMedia: (id, media, mixSec) =>
-    runJob(id, (job) => player.standAside(() => surveyMedia(job, media, mixSec))),
+    runJob(id, (job) => surveyMedia(job, media, mixSec)),
   exportMix: (id, scene, labels, target) =>
     runJob(id, (job) =>
-      player.standAside(() => exportMix(job, scene, labels, target)),
+      player.standAside(() =>
+        exportQueue(exportMix, job, scene, labels, target),
+      ),
     ),
   cancel: cancelJob,
 

@@ -120,7 +120,10 @@ test("an encoder that stalls or fails ends the export with a message", async ({
   await page.evaluate(() => {
     const { setInterval: real } = window;
     window.setInterval = ((tick: () => void) => real(tick, 200)) as typeof real;
-    VideoEncoder.prototype.flush = () => new Promise(() => {});
+    Object.defineProperty(VideoEncoder.prototype, "encodeQueueSize", {
+      value: 9,
+    });
+    VideoEncoder.prototype.encode = () => {};
   });
   await expect(engine.export(mix)).rejects.toThrow(
     "The video encoder stopped responding",
@@ -134,6 +137,23 @@ test("an encoder that stalls or fails ends the export with a message", async ({
     "The video encoder failed: Codec reclaimed",
   );
   await expectNoTrace(engine);
+});
+
+test("a decoder that the system takes away is replaced", async ({
+  engine,
+  page,
+}) => {
+  const mix = await engine.plan([movingClip()], SHORT);
+  await page.evaluate(() => {
+    const { decode } = VideoDecoder.prototype;
+    let packets = 0;
+    VideoDecoder.prototype.decode = function (chunk) {
+      if (++packets === 20) this.close();
+      decode.call(this, chunk);
+    };
+  });
+  expect(inspect(await engine.export(mix)).video.nb_frames).toBe("45");
+  await expectNothingOpen(engine);
 });
 
 test("a lost WebGL context costs the export no frame", async ({

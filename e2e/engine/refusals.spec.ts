@@ -5,6 +5,7 @@ import {
   movingClip,
 } from "../../tools/fixtures/clips";
 import { rendered } from "../../tools/fixtures/ffmpeg";
+import { inspect } from "../../tools/fixtures/reopen";
 import { clickSong } from "../../tools/fixtures/songs";
 import { MAX_PHOTO_BYTES, MAX_SONG_BYTES } from "@/mix/limits";
 import { expect, expectNothingOpen, test } from "./support/engine";
@@ -26,7 +27,6 @@ test("clips and photos that cannot be used are refused with the cause", async ({
   const vast = altered(jpeg, "vast.jpg", (bytes) => {
     bytes.writeUInt32BE(0x5000_5000, bytes.indexOf("ffc00011", "hex") + 5);
   });
-  const indexFirst = movingClip({ encode: ["-movflags", "faststart"] });
   const cases: [string, RegExp][] = [
     [fileOf("empty.mp4", ""), /^damaged: .*empty/],
     [
@@ -37,7 +37,6 @@ test("clips and photos that cannot be used are refused with the cause", async ({
       altered(movingClip(), "no-index.mp4", firstHalf),
       /^damaged: .*incomplete/,
     ],
-    [altered(indexFirst, "half.mp4", firstHalf), /^damaged: .*incomplete/],
     [altered(jpeg, "half.jpg", firstHalf), /^damaged: This photo/],
     [
       altered(colourPhoto("d03030", { name: "a.png" }), "half.png", firstHalf),
@@ -65,7 +64,7 @@ test("clips and photos that cannot be used are refused with the cause", async ({
 
 test("a codec that the device lacks is named", async ({ engineWith }) => {
   const engine = await engineWith(() => {
-    VideoDecoder.isConfigSupported = () => Promise.reject(new TypeError("No"));
+    VideoDecoder.isConfigSupported = async () => ({ supported: false });
     OfflineAudioContext.prototype.decodeAudioData = () =>
       Promise.reject(new Error("No"));
   });
@@ -132,4 +131,22 @@ test("the page can open no connection", async ({ engine, page }) => {
     return violation;
   });
   expect(blocked).toBe("connect-src");
+});
+
+test("a download that broke off is used as far as it goes", async ({
+  engine,
+}) => {
+  const clip = movingClip({ encode: ["-movflags", "faststart"] });
+  const song = clickSong({ seconds: 6 });
+  const mix = await engine.plan(
+    [altered(clip, "half.mp4", firstHalf)],
+    { exportLengthSec: 20 },
+    altered(song, "half.mp3", firstHalf),
+  );
+  expect(mix.mix.media[0]!.durationSec).toBeCloseTo(2, 0);
+  expect(mix.scene.cuts.at(-1)!.endSec).toBeCloseTo(3, 0);
+  expect(Number(inspect(await engine.export(mix)).format.duration)).toBeCloseTo(
+    3,
+    0,
+  );
 });

@@ -122,7 +122,11 @@ test("the song goes on under the outro and fades to silence", async ({
   engine,
 }) => {
   const out = await engine.export(
-    await engine.plan([dark()], { tier: "free", exportLengthSec: 1.2 }),
+    await engine.plan([dark()], {
+      tier: "free",
+      songStartSec: 0,
+      exportLengthSec: 1.2,
+    }),
   );
   expect(inspect(out).video.nb_frames).toBe("96");
   const sound = soundOf(out);
@@ -132,7 +136,7 @@ test("the song goes on under the outro and fades to silence", async ({
   expect(peak(2.9, 3.2)).toBeLessThan(0.25);
 });
 
-test("a mix is made without AudioEncoder and AudioDecoder, timers or animation frames", async ({
+test("a mix is made in a hidden page without AudioEncoder and AudioDecoder", async ({
   engineWith,
 }) => {
   const engine = await engineWith(() => {
@@ -143,9 +147,15 @@ test("a mix is made without AudioEncoder and AudioDecoder, timers or animation f
       "EncodedAudioChunk",
     ])
       Reflect.deleteProperty(window, name);
+    // The muxer library sleeps once, after the last frame. Any other wait hangs.
+    const { setTimeout: real } = window;
     const never = () => 0;
+    const once = (wake: () => void) => {
+      Object.assign(window, { setTimeout: never });
+      real(wake);
+    };
     Object.assign(window, {
-      setTimeout: never,
+      setTimeout: once,
       setInterval: never,
       requestAnimationFrame: never,
     });

@@ -12,7 +12,6 @@ import { settingsSchema } from "@/mix/schema/settings";
 import { Compositor } from "../compositor/compositor";
 import { unlessStalled } from "../jobs/waiting";
 import { claimDecoder } from "../media/clipFrames";
-import { canDecode } from "../media/container";
 import { pictureOf } from "../reel/clipReader";
 // One frame each, from `pnpm charts`: bands of grey, white, peak white and red.
 import CHARTS from "./hlgCharts.json";
@@ -41,7 +40,7 @@ async function decodeChart(): Promise<VideoSample | null> {
     const source = new BufferSource(fromBase64(chart));
     const input = new Input({ source, formats: [MP4] });
     const track = (await input.getPrimaryVideoTrack())!;
-    if (await canDecode(track)) return new VideoSampleSink(track).getSample(0);
+    if (await track.canDecode()) return new VideoSampleSink(track).getSample(0);
   }
   return null;
 }
@@ -50,7 +49,9 @@ async function decodeChart(): Promise<VideoSample | null> {
 async function drawBands(sample: VideoSample): Promise<Colour[]> {
   const compositor = new Compositor(document.createElement("canvas"), "file");
   const picture = pictureOf(sample);
-  const pen = new OffscreenCanvas(SIZE.width, SIZE.height).getContext("2d")!;
+  const pen = new OffscreenCanvas(SIZE.width, SIZE.height).getContext("2d", {
+    willReadFrequently: true,
+  })!;
   try {
     const scene = chartScene(sample);
     compositor.resize(SIZE);

@@ -6,13 +6,13 @@ import type { Label } from "@/mix/schema/label";
 import { FPS, toSeconds } from "@/mix/time";
 import { renderSoundtrack } from "../audio/soundtrack";
 import { Compositor } from "../compositor/compositor";
-import { canEncode } from "../device/codecs";
 import { unlessAborted } from "../jobs/waiting";
 import { LabelPainter } from "../labels/labelPainter";
 import type { Job } from "../media/job";
 import type { FileId } from "../protocol";
 import { Reel } from "../reel/reel";
 import { MovieFile } from "./movieFile";
+import { videoSettings } from "./videoSettings";
 
 interface Studio {
   scene: Scene;
@@ -30,7 +30,9 @@ export async function exportMix(
   target: FileId,
 ): Promise<void> {
   const { format, resolution } = scene.settings;
-  if (!(await canEncode(format, resolution)))
+  const encoding = await videoSettings(format, resolution);
+  job.signal.throwIfAborted();
+  if (!encoding)
     throw new Fault(
       "unsupported",
       `This device cannot encode H.264 video at ${resolution}p.`,
@@ -42,13 +44,12 @@ export async function exportMix(
     reel: new Reel(scene),
     compositor: new Compositor(document.createElement("canvas"), "file"),
     painter: new LabelPainter(),
-    movie: new MovieFile(target, resolution, totalFrames(scene)),
+    movie: new MovieFile(target, encoding, totalFrames(scene)),
   };
   const failure = new AbortController();
   const stop = (): void => failure.abort(job.signal.reason);
   job.signal.addEventListener("abort", stop);
   try {
-    job.signal.throwIfAborted();
     await record(studio, labels, job, failure);
   } catch (error) {
     failure.abort(error);

@@ -8,15 +8,14 @@ import {
   VideoSample,
   VideoSampleSource,
   type StreamTargetChunk,
+  type VideoEncodingConfig,
 } from "mediabunny";
 import { AUDIO_BITRATE } from "@/mix/encoding";
 import { Fault } from "@/mix/fault";
-import type { Resolution } from "@/mix/schema/settings";
 import { FPS, toSeconds } from "@/mix/time";
 import { writeToHost } from "../bridge/host";
 import { ignore, unlessStalled } from "../jobs/waiting";
 import type { FileId } from "../protocol";
-import { videoSettings } from "./videoSettings";
 
 const WRITE_BYTES = 2 ** 19;
 /** AAC packets a second at 48 kHz, rounded up. */
@@ -36,7 +35,7 @@ export class MovieFile {
   });
   private isWriting = false;
 
-  constructor(target: FileId, resolution: Resolution, frames: number) {
+  constructor(target: FileId, encoding: VideoEncodingConfig, frames: number) {
     const stream = new WritableStream<StreamTargetChunk>({
       write: async ({ position, data }) => {
         this.isWriting = true;
@@ -51,7 +50,7 @@ export class MovieFile {
         chunkSize: WRITE_BYTES,
       }),
     });
-    this.video = new VideoSampleSource(videoSettings(resolution));
+    this.video = new VideoSampleSource(encoding);
     this.output.addVideoTrack(this.video, {
       frameRate: FPS,
       maximumPacketCount: frames,

@@ -3,9 +3,15 @@ import { EncodedPacketSink, type InputVideoTrack } from "mediabunny";
 import { Fault } from "@/mix/fault";
 import { MAX_CLIP_BYTES } from "@/mix/limits";
 import type { FileId } from "../protocol";
-import { canDecode, codecOf, isProtected, openContainer } from "./container";
+import { codecOf, isProtected, openContainer } from "./container";
 import { admitDeepVp9 } from "./deepVp9";
-import { blame, copyProtected, refuseBySize, unsupported } from "./faults";
+import {
+  blame,
+  copyProtected,
+  damaged,
+  refuseBySize,
+  unsupported,
+} from "./faults";
 
 export interface Clip {
   track: InputVideoTrack;
@@ -44,18 +50,17 @@ async function readIndex(file: FileId): Promise<Clip> {
     );
   const track = await input.getPrimaryVideoTrack();
   if (!track) {
-    if (!(await input.getPrimaryAudioTrack())) throw new Error("No tracks");
+    if (!(await input.getPrimaryAudioTrack())) throw damaged("clip");
     throw new Fault("damaged", "This file has sound but no picture.");
   }
   if (await isProtected(track)) throw copyProtected("clip");
-  if (!(await canDecode(track)) && !(await admitDeepVp9(track)))
+  if (!(await track.canDecode()) && !(await admitDeepVp9(track)))
     throw unsupported("clip", await codecOf(track));
-  return {
-    track,
-    packets: new EncodedPacketSink(track),
-    // An edit list hides the frames before zero.
-    originSec: Math.max(0, await track.getFirstTimestamp()),
-  };
+  const packets = new EncodedPacketSink(track);
+  const first = await packets.getFirstKeyPacket({ verifyKeyPackets: true });
+  if (!first) throw damaged("clip");
+  // An edit list hides the frames before zero.
+  return { track, packets, originSec: Math.max(0, first.timestamp) };
 }
 
 /** The track's timestamp for a source second, safe from rounding down. */

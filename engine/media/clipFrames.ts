@@ -1,8 +1,8 @@
 import { VideoSampleSink, type VideoSample } from "mediabunny";
 import pLimit from "p-limit";
-import { ignore, unlessAborted, unlessStalled } from "../jobs/waiting";
+import { ignore, unlessStalled } from "../jobs/waiting";
 import type { FileId } from "../protocol";
-import { openClip, timestampOf } from "./clip";
+import { openClip, timestampOf, type Clip } from "./clip";
 import { blame, damaged } from "./faults";
 import { isReading } from "./fileBytes";
 
@@ -10,7 +10,7 @@ export const MAX_DECODERS = 3;
 
 const decoders = pLimit(MAX_DECODERS);
 
-/** Waits for a free decoder, and resolves to the way to give it back. */
+/** Waits its turn for a decoder, and resolves to the way to give it back. */
 export const claimDecoder = (): Promise<() => void> =>
   new Promise((claimed) => void decoders(() => new Promise<void>(claimed)));
 
@@ -24,27 +24,51 @@ export async function* framesAt(
   times: number[],
   signal: AbortSignal = new AbortController().signal,
 ): AsyncGenerator<VideoSample, void> {
-  const clip = await openClip(file);
   const release = await claimDecoder();
-  if (signal.aborted) release();
+  signal.addEventListener("abort", release);
+  try {
+    // The system takes decoders away from an app that is idle or put away, so
+    // only a second failure at the same frame is the clip's.
+    for (let done = 0, failedAt = -1; done < times.length;) {
+      signal.throwIfAborted();
+      const clip = await openClip(file);
+      try {
+        for await (const sample of decode(clip, times.slice(done), signal)) {
+          done++;
+          yield sample;
+        }
+      } catch (error) {
+        if (failedAt === done) throw blame("clip", error);
+        failedAt = done;
+      }
+    }
+  } finally {
+    signal.removeEventListener("abort", release);
+    release();
+  }
+}
+
+async function* decode(
+  clip: Clip,
+  times: number[],
+  signal: AbortSignal,
+): AsyncGenerator<VideoSample, void> {
   signal.throwIfAborted();
   const samples = new VideoSampleSink(clip.track).samplesAtTimestamps(
     times.map((time) => timestampOf(clip, time)),
   );
-  const close = (): void => void samples.return().then(release, ignore);
+  const close = (): void => void samples.return().catch(ignore);
   signal.addEventListener("abort", close);
   try {
     for (let i = 0; i < times.length; i++) {
-      const { value } = await unlessAborted(
-        signal,
-        unlessStalled("video decoder", samples.next(), isReading),
+      const { value } = await unlessStalled(
+        "video decoder",
+        samples.next(),
+        isReading,
       );
       if (!value) throw damaged("clip");
       yield value;
     }
-  } catch (error) {
-    signal.throwIfAborted();
-    throw blame("clip", error);
   } finally {
     signal.removeEventListener("abort", close);
     close();

@@ -17,7 +17,18 @@ import { ignore } from "../jobs/waiting";
 import type { FileId } from "../protocol";
 import { readRange, sizeOf } from "./fileBytes";
 
-const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MPEG_TS, MP3, ADTS];
+const FORMATS = [
+  MP4,
+  QTFF,
+  WEBM,
+  MATROSKA,
+  WAVE,
+  OGG,
+  FLAC,
+  MPEG_TS,
+  MP3,
+  ADTS,
+];
 
 /** By mediabunny's name or, where it has none, the container's. */
 const CODEC_NAMES: Record<string, string> = {
@@ -59,7 +70,3 @@ export async function codecOf(track: InputTrack): Promise<string> {
 export async function isProtected(track: InputTrack): Promise<boolean> {
   return PROTECTED_CODECS.includes(String(await track.getInternalCodecId()));
 }
-
-/** WebKit throws on some codecs where it should answer no. */
-export const canDecode = (track: InputTrack): Promise<boolean> =>
-  track.canDecode().catch(() => false);

@@ -1,15 +1,16 @@
 import { imageMeta, type ImageMeta } from "image-meta";
-import pLimit from "p-limit";
 import type { Size } from "@/mix/geometry";
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from "@/mix/limits";
 import type { FileId } from "../protocol";
 import { damaged, refuseBySize, tooLarge, unsupported } from "./faults";
 import { readRange, readWhole, sizeOf } from "./fileBytes";
+import { bitmapOf } from "./photoWorker";
+import { formatOf, type Signatures } from "./signature";
 
 /** Every browser decodes these, so a failure means damage. */
 const COMMON_FORMATS = ["JPEG", "PNG", "GIF", "WebP"];
 
-const SIGNATURES: [format: string, start: RegExp][] = [
+const SIGNATURES: Signatures = [
   ["JPEG", /^ÿØÿ/],
   ["PNG", /^.PNG/s],
   ["GIF", /^GIF8/],
@@ -20,14 +21,9 @@ const SIGNATURES: [format: string, start: RegExp][] = [
   ["BMP", /^BM.{4}\0{4}/s],
 ];
 
-/** A 48-megapixel photo takes 190 MB until it has been scaled down. */
-const decodes = pLimit(2);
-
 /** null when the file is not a photo. */
-export async function photoFormat(file: FileId): Promise<string | null> {
-  const start = String.fromCharCode(...(await readRange(file, 0, 32)));
-  return SIGNATURES.find(([, pattern]) => pattern.test(start))?.[0] ?? null;
-}
+export const photoFormat = (file: FileId): Promise<string | null> =>
+  formatOf(file, SIGNATURES);
 
 /** The upright size, from as little of the file as will tell it. */
 export async function photoSize(file: FileId): Promise<Size> {
@@ -35,7 +31,9 @@ export async function photoSize(file: FileId): Promise<Size> {
   const { width, height, orientation = 1 } = await readHeader(file);
   if (width * height > MAX_PHOTO_PIXELS)
     throw tooLarge("photo", `${MAX_PHOTO_PIXELS / 1e6} megapixels`);
-  return orientation >= 5 ? { width: height, height: width } : { width, height };
+  return orientation >= 5
+    ? { width: height, height: width }
+    : { width, height };
 }
 
 async function readHeader(file: FileId): Promise<ImageMeta> {
@@ -53,16 +51,16 @@ async function readHeader(file: FileId): Promise<ImageMeta> {
 }
 
 /** Upright and scaled to `width`, rounded. The caller closes the bitmap. */
-export function decodePhoto(file: FileId, width: number): Promise<ImageBitmap> {
-  return decodes(async () => {
-    const blob = new Blob([await readWhole(file)]);
-    return createImageBitmap(blob, {
-      resizeWidth: Math.max(1, Math.round(width)),
-      resizeQuality: "high",
-    }).catch(async () => {
-      throw await undecodable(file);
-    });
+export async function decodePhoto(
+  file: FileId,
+  width: number,
+): Promise<ImageBitmap> {
+  const bitmap = await bitmapOf(async () => (await readWhole(file)).buffer, {
+    resizeWidth: Math.max(1, Math.round(width)),
+    resizeQuality: "high",
   });
+  if (!bitmap) throw await undecodable(file);
+  return bitmap;
 }
 
 async function undecodable(file: FileId): Promise<Error> {

@@ -17,11 +17,10 @@ export async function probeMedia(file: FileId): Promise<MediaFacts> {
 }
 
 async function probeClip(file: FileId): Promise<MediaFacts> {
-  const { track, packets, originSec } = await openClip(file);
-  // A file cut short may still have a whole index.
+  const { track, originSec } = await openClip(file);
+  // Of a file that was cut short, this counts the part that is there.
   const durationSec = (await track.computeDuration()) - originSec;
-  if (durationSec < 0 || !(await packets.getPacket(Infinity)))
-    throw damaged("clip");
+  if (durationSec < 0) throw damaged("clip");
   const firstFrame = await frameAt(file, 0);
   const transfers = [await track.getColorSpace(), firstFrame.colorSpace];
   firstFrame.close();
@@ -30,7 +29,9 @@ async function probeClip(file: FileId): Promise<MediaFacts> {
     durationSec,
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
-    isHdr: transfers.some(({ transfer }) => HDR_TRANSFERS.includes(`${transfer}`)),
+    isHdr: transfers.some(({ transfer }) =>
+      HDR_TRANSFERS.includes(`${transfer}`),
+    ),
   };
 }
 

@@ -137,7 +137,7 @@ export class Player {
     const reel = (this.reel ??= new Reel(scene));
     reel.load(scene);
     const description = describeFrame(scene, frame);
-    const prepared = screen.prepare(scene);
+    const prepared = screen.prepare(scene, this.isPlaying);
     const ahead = this.clock.isRunning ? "looping" : "none";
     const cue = reel.cue(description.shots, screen.size, ahead);
     await Promise.all([prepared, cue.exact]);

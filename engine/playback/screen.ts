@@ -9,14 +9,18 @@ import { LabelPainter } from "../labels/labelPainter";
 
 /** The picture's short side, in pixels. */
 const LEAST_SIDE = 180;
-const MOST_SIDE = { gpu: 900, software: 360 };
+const MOST_SIDE = {
+  gpu: { playing: 720, paused: 1080 },
+  software: { playing: 360, paused: 540 },
+};
 /** Whole even pixels in both directions at 9:16. */
 const SIDE_STEP = 18;
 
-function previewSize(format: Format): Size {
+function previewSize(format: Format, isPlaying: boolean): Size {
   const room = { width: innerWidth, height: innerHeight };
   const { width, height } = fitInside(aspectOf(format), room);
-  const most = MOST_SIDE[graphics().isSoftware ? "software" : "gpu"];
+  const limits = MOST_SIDE[graphics().isSoftware ? "software" : "gpu"];
+  const most = isPlaying ? limits.playing : limits.paused;
   const side = Math.min(width, height) * devicePixelRatio;
   const steps = Math.ceil(clamp(side, LEAST_SIDE, most) / SIDE_STEP);
   const full = outputSize(format, 720);
@@ -41,16 +45,11 @@ export class Screen {
     document.body.append(this.canvas);
   }
 
-  /** Suits the canvas to the window and the shaders to the scene. */
-  async prepare(scene: Scene): Promise<void> {
+  /** Suits `size` to the window and the shaders to the scene. */
+  async prepare(scene: Scene, isPlaying: boolean): Promise<void> {
     this.compositor ??= new Compositor(this.canvas, "screen");
-    Object.assign(this.compositor, { onRestored: this.onWiped });
-    const size = previewSize(scene.settings.format);
-    if (size.width !== this.size.width || size.height !== this.size.height) {
-      this.size = size;
-      this.compositor.resize(size);
-      this.prepared = null;
-    }
+    this.compositor.onRestored = this.onWiped;
+    this.size = previewSize(scene.settings.format, isPlaying);
     if (scene !== this.prepared) await this.compositor.prepare(scene);
     this.prepared = scene;
   }
@@ -62,6 +61,8 @@ export class Screen {
     pictures: Picture[],
   ): Promise<void> {
     const sprites = this.labels.sprites(scene, frame, this.size, this.heldId);
+    // Resizing blanks the canvas, so it waits until there is a picture.
+    this.compositor?.resize(this.size);
     await this.compositor?.draw(description, pictures, sprites);
     this.canvas.style.visibility = "visible";
   }

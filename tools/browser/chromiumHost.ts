@@ -1,4 +1,4 @@
-import { chromium, type Browser, type Page } from "playwright-core";
+import { chromium, type BrowserContext, type Page } from "playwright-core";
 import type { BrowserHost, PageRequest } from "./browserHost";
 import { findChromium } from "./findChromium";
 
@@ -8,10 +8,14 @@ const FLAGS = [
   "--autoplay-policy=no-user-gesture-required",
 ];
 
-export const launchChromium = (): Promise<Browser> =>
-  chromium.launch({
+/** A browser whose one page has no toolbar, which would be slow to start. */
+export const launchChromium = (
+  deviceScaleFactor = 1,
+): Promise<BrowserContext> =>
+  chromium.launchPersistentContext("", {
     executablePath: findChromium(),
-    args: FLAGS,
+    args: [...FLAGS, "--app=data:,"],
+    deviceScaleFactor,
     handleSIGINT: false,
     handleSIGTERM: false,
   });
@@ -19,7 +23,7 @@ export const launchChromium = (): Promise<Browser> =>
 export const chromiumHost: BrowserHost = async (request) => {
   const browser = await launchChromium();
   try {
-    await hostInPage(await browser.newPage(), request);
+    await hostInPage(browser.pages()[0]!, request);
   } catch (error) {
     await browser.close();
     throw error;
