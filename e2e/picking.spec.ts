@@ -218,6 +218,27 @@ test("a reload brings back the draft with its files, and going back loses no cho
   await expect(page.getByRole("alert")).toHaveCount(0);
 });
 
+test("past the limit, added files stay in the library unpicked", async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, "New mix").click();
+  const clip = colourClip("d03030");
+  await addFiles(
+    page,
+    [..."abcdefghi"].map((name) => renamed(clip, `${name}.mp4`)),
+  );
+  await expect(
+    page.getByText("A Free mix holds up to 8 videos."),
+  ).toBeVisible();
+  await button(page, "Close").click();
+  await expect(tile(page, "i.mp4")).not.toBeChecked();
+
+  await button(page, "Leave out a.mp4").click();
+  await tile(page, "i.mp4").click();
+  await expect(tile(page, "i.mp4")).toHaveText("80:04");
+});
+
 test("one tap makes a mix of the samples", async ({ page }) => {
   await openApp(page);
   await button(page, "Try the samples").click();

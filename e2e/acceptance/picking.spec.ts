@@ -41,7 +41,7 @@ test("check 4: with strict timeline the export shows A, B, C in that order", asy
   page,
 }) => {
   await openApp(page, { tier: "standard" });
-  // Picked in an order that is neither the names' nor the library's.
+  // Picked in an order that is not that of their names.
   const media = ["30d030", "d03030", "3030d0"].map((hex) => colourClip(hex));
   await makeMix(page, {
     media,

@@ -5,6 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { colours } from "@/theme/colours";
 import { COLUMN_WIDTH, HEADING_FONT, radius, space } from "@/theme/theme";
 import { IconAction } from "./IconAction";
+import { ScreenFooter } from "./ScreenFooter";
 
 interface ScreenProps {
   title: string;
@@ -51,7 +52,7 @@ export function Screen({
       ) : (
         <View style={styles.content}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </SafeAreaView>
   );
 }
@@ -85,9 +86,4 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   padded: { flexGrow: 1, gap: space.lg, padding: space.lg },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
 });

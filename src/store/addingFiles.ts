@@ -21,6 +21,7 @@ const countWaiting = (more: number): void =>
 /** Puts files in the library and picks them, in the order given. */
 export function addFiles(files: File[]): void {
   const mixId = openMixId();
+  const add = ownFiles?.startAdding();
   let hasMetLimit = false;
   const pickIfRoom = async (asset: LibraryAsset): Promise<void> => {
     // The limit is pointed out once, not for each file past it.
@@ -34,7 +35,7 @@ export function addFiles(files: File[]): void {
   for (const file of files) {
     lastFile = lastFile.then(async () => {
       try {
-        const asset = await ownFiles?.add(file);
+        const asset = await add?.(file);
         if (asset && mixId === openMixId()) await pickIfRoom(asset);
       } catch (error) {
         refuseFile(file.name, error);

@@ -1,9 +1,16 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
+import { useId, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg, {
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from "react-native-svg";
 import { seededRandom } from "@/mix/math";
 import { colours } from "@/theme/colours";
-import { space } from "@/theme/theme";
+import { COLUMN_WIDTH, space } from "@/theme/theme";
 import { HeroShot, SHOT_HEIGHT, type Scenery } from "./HeroShot";
 
 const BEAT = 52;
@@ -45,6 +52,7 @@ const PLAYHEAD = `M${PLAYHEAD_BEAT * BEAT} -12V${WAVE_MIDDLE + WAVE_REACH + 6}`;
 
 /** What the app does, as a picture: shots that change on a song's beats. */
 export function Hero(): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <View aria-hidden style={styles.hero}>
       <Svg
@@ -67,7 +75,30 @@ export function Hero(): ReactElement {
           <Path d={PLAYHEAD} stroke={colours.onPrimary} strokeWidth={2.5} />
         </G>
       </Svg>
+      {width > COLUMN_WIDTH && <FadedEdges />}
     </View>
+  );
+}
+
+/** Where the window goes on past the column, the shots must not just stop. */
+function FadedEdges(): ReactElement {
+  const id = useId();
+  return (
+    <Svg style={styles.drawing} width="100%" height="100%">
+      <Defs>
+        <LinearGradient id={id}>
+          {[0, 0.14, 0.86, 1].map((offset) => (
+            <Stop
+              key={offset}
+              offset={offset}
+              stopColor={colours.background}
+              stopOpacity={Number.isInteger(offset) ? 1 : 0}
+            />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
   );
 }
 

@@ -11,11 +11,13 @@ import type { OwnFiles } from "./types";
 
 /** Some systems know no media type for these extensions. */
 const ACCEPTED = ["video/*", "image/*", ".heic", ".heif", ".mov", ".mkv"];
-const THUMBNAIL_SIDE = 400;
+const THUMBNAIL_SIDE = 480;
+
+const fingerprintOf = ({ name, size, lastModified }: File): string =>
+  [name, size, lastModified].join("/");
 
 /** The file is checked where it lies, so that a refusal copies nothing. */
-async function shelve(file: File, fingerprint: string): Promise<LibraryAsset> {
-  const id = shelf.newId();
+async function shelve(file: File, id: string): Promise<LibraryAsset> {
   let usable: Blob = file;
   let url = URL.createObjectURL(file);
   const convert = async (): Promise<string | null> => {
@@ -27,11 +29,13 @@ async function shelve(file: File, fingerprint: string): Promise<LibraryAsset> {
   };
   try {
     const { kind, durationSec } = await inspectMedia(id, url, convert);
-    const atSec = Math.min(1, durationSec / 2);
-    const thumbnail = await engine.api.thumbnail(id, atSec, THUMBNAIL_SIDE);
+    const thumbnail = await engine.api.thumbnail(id, 0, THUMBNAIL_SIDE);
     const asset = { id, kind, fileName: file.name, durationSec };
     const uri = await storeBlob(usable);
-    await shelf.put({ asset, uri, fingerprint }, thumbnail);
+    await shelf.put(
+      { asset, uri, fingerprint: fingerprintOf(file) },
+      thumbnail,
+    );
     return asset;
   } finally {
     URL.revokeObjectURL(url);
@@ -51,11 +55,14 @@ export const ownFiles: OwnFiles = {
 
   watchDrops,
 
-  async add(file) {
-    const fingerprint = [file.name, file.size, file.lastModified].join("/");
-    const shelved = await shelf.all();
-    const known = shelved.find((entry) => entry.fingerprint === fingerprint);
-    return known?.asset ?? shelve(file, fingerprint);
+  startAdding() {
+    const newId = shelf.newIds();
+    return async (file) => {
+      const fingerprint = fingerprintOf(file);
+      const shelved = await shelf.all();
+      const known = shelved.find((entry) => entry.fingerprint === fingerprint);
+      return known?.asset ?? shelve(file, newId());
+    };
   },
 
   owns: (assetId) => !samples.assets.some(({ id }) => id === assetId),

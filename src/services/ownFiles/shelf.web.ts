@@ -27,8 +27,15 @@ const END_OF_TIME_MS = 9e12;
 
 /** The browser's record of the person's own files, in IndexedDB. */
 export const shelf = {
-  /** Ids sort newest first, so that a page is read without the rest. */
-  newId: (): string => `${END_OF_TIME_MS - Date.now()}-${nanoid(8)}`,
+  /**
+   * Ids for files that are added together. They sort in the order made, ahead
+   * of all earlier ones, so that a page is read without the rest.
+   */
+  newIds(): () => string {
+    const batch = `${END_OF_TIME_MS - Date.now()}-${nanoid(8)}`;
+    let place = 0;
+    return () => `${batch}-${String(place++).padStart(6, "0")}`;
+  },
 
   async page(offset: number, count: number): Promise<ShelvedFile[]> {
     const ids = await entries("readonly", (store) =>

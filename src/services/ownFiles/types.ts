@@ -9,8 +9,11 @@ export interface OwnFiles {
     onHover: (isOver: boolean) => void,
     onDrop: (files: File[]) => void,
   ): () => void;
-  /** Puts a file in the library. Rejects with a `Fault` if it cannot be used. */
-  add(file: File): Promise<LibraryAsset>;
+  /**
+   * Gives a function that puts files at the top of the library, one after the
+   * other. It rejects with a `Fault` for a file that cannot be used.
+   */
+  startAdding(): (file: File) => Promise<LibraryAsset>;
   /** false for a built-in sample. */
   owns(assetId: string): boolean;
   remove(assetId: string): Promise<void>;
