@@ -161,10 +161,10 @@ test("a lost WebGL context costs the export no frame", async ({
   page,
 }) => {
   const engine = await engineWith(() => {
-    const { drawArrays } = WebGL2RenderingContext.prototype;
-    WebGL2RenderingContext.prototype.drawArrays = function (...args) {
+    const { drawArraysInstanced } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.drawArraysInstanced = function (...args) {
       Object.assign(window, { lastDrawn: this });
-      drawArrays.apply(this, args);
+      drawArraysInstanced.apply(this, args);
     };
   });
   const mix = await engine.plan([colourClip("30b040")], SHORT);
