@@ -2,7 +2,7 @@ import { fork } from "node:child_process";
 import { join } from "node:path";
 import { Component } from "react";
 
-/** Shows its page in Chromium, which runs in a process apart, as on a phone. */
+/** Shows its page in a real browser, which runs in a process apart, as on a phone. */
 export class WebView extends Component {
   static current = null;
 

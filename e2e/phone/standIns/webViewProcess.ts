@@ -1,9 +1,5 @@
-import { chromium } from "playwright-core";
-import {
-  CHROMIUM_FLAGS,
-  hostInPage,
-} from "../../../tools/browser/chromiumHost";
-import { findChromium } from "../../../tools/browser/findChromium";
+import { hostInPage, launchChromium } from "../../../tools/browser/chromiumHost";
+import { webkitHost } from "../../../tools/browser/webkitHost";
 
 const [url, platform] = process.argv.slice(2);
 
@@ -13,25 +9,26 @@ const QUIRKS = {
   android: "window.dispatchEvent = (event) => document.dispatchEvent(event);",
 };
 
-async function main() {
-  // Playwright ends the browser when this process exits.
-  process.on("disconnect", () => process.exit());
-  if (!process.connected) return;
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: CHROMIUM_FLAGS,
-  });
+async function quirkyChromium(request) {
+  const browser = await launchChromium();
   const page = await browser.newPage();
   await page.addInitScript(QUIRKS[platform]);
-  await hostInPage(page, {
-    url,
-    viewport: { width: 180, height: 320 },
-    attach(wire) {
-      wire.listen((message) => process.send(message, () => {}));
-      process.on("message", wire.send);
-    },
-    onLost: () => process.exit(1),
-  });
+  await hostInPage(page, request);
+  return browser;
 }
 
-void main();
+const host = process.env.WEBVIEW === "webkit" ? webkitHost : quirkyChromium;
+
+const hosting = host({
+  url,
+  viewport: { width: 180, height: 320 },
+  attach(wire) {
+    wire.listen((message) => process.send(message, () => {}));
+    process.on("message", wire.send);
+  },
+  onLost() {},
+});
+
+const stop = () => hosting.then((browser) => browser.close());
+if (process.connected) process.on("disconnect", stop);
+else void stop();
