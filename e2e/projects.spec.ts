@@ -144,9 +144,10 @@ test("a failed save is shown until it works, and closing the page saves", async 
   });
   await choice(page, "Resolution", "720p").click();
   await expect(page.getByRole("alert")).toContainText("not saved");
-  await page.screenshot({ path: "/tmp/pro/d1.png" });
-  await disk.evaluate(({ mend }) => mend());
-  await button(page, "Retry").click();
+  await button(page, "Retry").evaluate((chip: HTMLElement, { mend }) => {
+    mend();
+    chip.click();
+  }, disk);
   await expect(page.getByRole("alert")).toBeHidden();
 
   await Promise.all([
@@ -156,8 +157,6 @@ test("a failed save is shown until it works, and closing the page saves", async 
       location.reload();
     }),
   ]);
-  await page.waitForTimeout(1500);
-  await page.screenshot({ path: "/tmp/pro/d2.png" });
   await button(page, "Continue draft").click();
   await expect(choice(page, "Resolution", "720p")).toBeChecked();
   await expect(choice(page, "Framing", "Whole frame")).toBeChecked();
