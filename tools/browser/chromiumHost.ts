@@ -8,13 +8,26 @@ const FLAGS = [
   "--autoplay-policy=no-user-gesture-required",
 ];
 
+/**
+ * WebGL through the system's driver. Without a GPU that is Mesa's llvmpipe,
+ * which needs a third of the time of Chromium's own SwiftShader. Where there is
+ * no driver, or `SWIFTSHADER` is set, Chromium uses its own.
+ */
+const SYSTEM_GL = [
+  process.platform === "linux" ? "--use-angle=gl-egl" : "--enable-gpu",
+  "--ignore-gpu-blocklist",
+  "--disable-gpu-compositing",
+  "--disable-gpu-rasterization",
+  "--disable-accelerated-2d-canvas",
+];
+
 /** A browser whose one page has no toolbar, which would be slow to start. */
 export const launchChromium = (
   deviceScaleFactor = 1,
 ): Promise<BrowserContext> =>
   chromium.launchPersistentContext("", {
     executablePath: findChromium(),
-    args: [...FLAGS, "--app=data:,"],
+    args: [...FLAGS, ...(process.env.SWIFTSHADER ? [] : SYSTEM_GL), "--app=data:,"],
     deviceScaleFactor,
     handleSIGINT: false,
     handleSIGTERM: false,
