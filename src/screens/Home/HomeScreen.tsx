@@ -36,8 +36,7 @@ export function HomeScreen(): ReactElement {
         <ActionButton
           kind="plain"
           icon="play"
-          label="Try the samples"
-          loading={isLoadingSamples}
+          label={isLoadingSamples ? "Loading the samples…" : "Try the samples"}
           disabled={isLoadingSamples}
           onPress={trySamples}
         />

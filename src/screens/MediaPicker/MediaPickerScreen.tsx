@@ -36,7 +36,6 @@ export function MediaPickerScreen(): ReactElement {
       </Text>
       <ActionButton
         label="Next"
-        loading={isReading}
         disabled={isReading || !hasAnyReady}
         onPress={() => navigate("SongPicker")}
       />

@@ -62,6 +62,8 @@ function Clip({ uri }: { uri: string }): ReactElement {
       player={player}
       nativeControls={false}
       playsInline
+      // Android's default surface can be neither rounded nor faded in.
+      surfaceType="textureView"
       style={styles.picture}
     />
   );

@@ -5,7 +5,7 @@ import { library } from "@/services/library/library";
 import { songs } from "@/services/songs/songs";
 import type { Track } from "@/services/songs/types";
 
-export type TrackListing = Track[] | Fault | "loading" | "denied";
+type TrackListing = Track[] | Fault | "loading" | "denied";
 
 export interface TracksView {
   listing: TrackListing;
