@@ -65,7 +65,7 @@ test("check 5: on a phone, the Editor shows a portrait clip whole in 16:9", asyn
   const striped = clipOf(
     "color=0x60e060",
     [
-      "drawgrid=w=1000:h=40:x=-100:t=20:c=0x306030",
+      "drawgrid=w=1000:h=20:x=-100:t=10:c=0x306030",
       `drawbox=h=20:t=fill:c=0x${RED}`,
       `drawbox=y=300:h=20:t=fill:c=0x${BLUE}`,
     ],

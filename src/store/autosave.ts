@@ -4,12 +4,13 @@ import { loadMixes, removeMix, saveMix } from "@/services/projects/savedMixes";
 import { useMixStore } from "./mixStore";
 import { findMix, listMixes, useProjectsStore } from "./projectsStore";
 
-/** A drag changes the mix many times a second; it is written this often. */
+/** A tap is written at once; a drag, which never stops changing, this often. */
 const SAVE_EVERY_MS = 400;
 
 /** By project id: the mix to write, or null to remove it. */
 const unsaved = new Map<string, Mix | null>();
 let timer: ReturnType<typeof setTimeout> | undefined;
+let flushedAt = -Infinity;
 let writing = Promise.resolve();
 
 async function writeUnsaved(): Promise<void> {
@@ -29,6 +30,7 @@ async function writeUnsaved(): Promise<void> {
 export function flushSaves(): Promise<void> {
   clearTimeout(timer);
   timer = undefined;
+  flushedAt = performance.now();
   listMixes([...unsaved.values()].filter((mix) => mix !== null));
   writing = writing.then(writeUnsaved);
   return writing;
@@ -46,8 +48,9 @@ function noteChange(mix: Mix, before: Mix): void {
   if (mix !== saved && (saved || !isBlank || unsaved.has(mix.project.id)))
     unsaved.set(mix.project.id, mix);
   if (unsaved.size === 0) return;
+  const waitMs = Math.max(0, flushedAt + SAVE_EVERY_MS - performance.now());
   if (mix.project.id !== before.project.id) void flushSaves();
-  else timer ??= setTimeout(flushSaves, SAVE_EVERY_MS);
+  else timer ??= setTimeout(flushSaves, waitMs);
 }
 
 /** Loads the saved mixes, opens the last one, and saves every change from now on. */

@@ -4,6 +4,7 @@ import { useScene } from "@/hooks/useScene";
 import type { Scene } from "@/mix/scene";
 import type { Cut } from "@/mix/schema/cut";
 import { toFrame } from "@/mix/time";
+import { selectLabel } from "@/store/labels/labelStore";
 import { playback } from "@/store/playbackStore";
 import type { MixTab } from "./MixPanel";
 
@@ -31,6 +32,7 @@ export function useEditor(): Editor {
   }, [labelId]);
 
   const select = useCallback((cut: Cut) => {
+    selectLabel(null);
     setSelectedId(cut.id);
     void playback.pause();
     // Its middle shows the cut alone, clear of both transitions.
