@@ -1,31 +1,42 @@
+import { clamp } from "@/mix/math";
+
 /** What a second of a clip takes to read and decode. */
-export interface Load {
+interface Load {
   pixelsASecond: number;
   bytesASecond: number;
+}
+
+/** How much of a clip to look at, and in pieces of what length, in seconds. */
+export interface Budget {
+  wantedSec: number;
+  stretchSec: number;
 }
 
 /** Rough seconds of one processor core, or of a phone's bridge. */
 const [SEC_A_PIXEL, SEC_A_BYTE] = [1.3e-9, 8e-8];
 /** The work that a survey may spend for each second of the mix. */
-const WORK_A_SECOND = 0.2;
-/** Heavy footage may overspend this much to see at least what the mix shows. */
-const MOST_OVERSPEND = 2.5;
-/** Seeing more than this many times what is shown finds little that is better. */
-const MOST_CHOICE = 6;
-const LEAST_SEC = 1.2;
+const WORK_A_SECOND = 0.15;
+/** Seconds seen for each second shown: more finds little that is better. */
+const [LEAST_CHOICE, MOST_CHOICE] = [0.3, 6];
+/** Three glances tell motion and shake; the longest holds a four-beat shot. */
+const [SHORTEST_STRETCH_SEC, LONGEST_STRETCH_SEC] = [0.33, 2.6];
+const FEWEST_STRETCHES = 3;
 
-/** How many seconds to look at, of a clip that will fill `shareSec` of the mix. */
-export function secondsToSee(shareSec: number, load: Load): number {
+/**
+ * For a clip that will fill `shareSec` of the mix. Heavy footage gets short
+ * glimpses from several places rather than one long look.
+ */
+export function budgetFor(shareSec: number, load: Load): Budget {
   const cost =
     load.pixelsASecond * SEC_A_PIXEL + load.bytesASecond * SEC_A_BYTE;
-  const affordable = WORK_A_SECOND / cost;
-  const choice = Math.max(
-    affordable,
-    Math.min(1.25, MOST_OVERSPEND * affordable),
+  const choice = clamp(WORK_A_SECOND / cost || 0, LEAST_CHOICE, MOST_CHOICE);
+  const wantedSec = Math.max(
+    FEWEST_STRETCHES * SHORTEST_STRETCH_SEC,
+    choice * shareSec,
   );
-  return Math.max(LEAST_SEC, shareSec * Math.min(MOST_CHOICE, choice));
+  const stretchSec = Math.min(choice / 2, wantedSec / FEWEST_STRETCHES);
+  return {
+    wantedSec,
+    stretchSec: clamp(stretchSec, SHORTEST_STRETCH_SEC, LONGEST_STRETCH_SEC),
+  };
 }
-
-/** Shares of a clip's length that stay evenly spread however many are taken. */
-export const spreadPlace = (index: number): number =>
-  (0.382 + index * 0.618034) % 1;

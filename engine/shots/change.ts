@@ -1,6 +1,6 @@
 import { findCameraMove, followCamera, type CameraMove } from "./camera";
 import type { Glance } from "./glance";
-import { emptyGrid, halve, meanOf, slopes, type Grid } from "./grid";
+import { emptyGrid, halve, slopes, type Grid } from "./grid";
 import { TINT_WEIGHT } from "./detail";
 
 /** What has happened between two glances. */
@@ -8,8 +8,6 @@ export interface Change {
   camera: CameraMove;
   /** From 0 to 1, at the size of the tints: what moved against the scenery. */
   motion: Grid;
-  /** The share of the picture whose colours are new, from 0 to 1. */
-  recoloured: number;
 }
 
 /** Differences below the first are noise; from the second on, surely motion. */
@@ -30,9 +28,7 @@ export function changeBetween(before: Glance, now: Glance): Change {
     const sureness = (difference - NOISE_LEVELS) / (SURE_LEVELS - NOISE_LEVELS);
     motion.values[at] = Math.min(1, Math.max(0, sureness));
   });
-  const [was, is] = [palette(before), palette(now)];
-  const moved = is.map((share, bin) => Math.abs(share - was[bin]!));
-  return { camera, motion, recoloured: (meanOf(moved) * moved.length) / 2 };
+  return { camera, motion };
 }
 
 function differences(before: Grid, now: Grid, camera: CameraMove): Grid {
@@ -45,26 +41,4 @@ function differences(before: Grid, now: Grid, camera: CameraMove): Grid {
     if (miss > 0) result.values[at] = miss;
   }
   return result;
-}
-
-const LIGHT_BINS = 8;
-const TINT_BINS = 16;
-const PALETTE_STEP = 5;
-
-/** Shares of colours, spread over neighbouring bins so that drift moves little. */
-function palette({ light, tints }: Glance): Float32Array {
-  const shares = new Float32Array(LIGHT_BINS + 2 * TINT_BINS + 3);
-  let first = 0;
-  for (const grid of [light, ...tints]) {
-    const bins = grid === light ? LIGHT_BINS : TINT_BINS;
-    const share = PALETTE_STEP / (3 * grid.values.length);
-    for (let at = 0; at < grid.values.length; at += PALETTE_STEP) {
-      const place = (grid.values[at]! / 256) * bins;
-      const bin = place | 0;
-      shares[first + bin]! += share * (1 - place + bin);
-      shares[first + bin + 1]! += share * (place - bin);
-    }
-    first += bins + 1;
-  }
-  return shares;
 }

@@ -1,9 +1,6 @@
 import type { Size } from "@/mix/geometry";
 import { glanceAt, SHARPNESS_SIDE, type Glance, type Plane } from "./glance";
 
-/** Larger frames are cheaper to shrink where they are than to copy. */
-const MOST_COPIED_PIXELS = 2560 * 1440;
-
 /** Reads frames one at a time, through one buffer. */
 export class FrameReader {
   private bytes = new Uint8Array();
@@ -12,10 +9,7 @@ export class FrameReader {
   async glanceAt(frame: VideoFrame): Promise<Glance> {
     const { format, visibleRect } = frame;
     const { width, height } = visibleRect!;
-    if (
-      (format !== "I420" && format !== "NV12") ||
-      width * height > MOST_COPIED_PIXELS
-    )
+    if (format !== "I420" && format !== "NV12")
       return glanceAtImage(frame, { width, height });
     if (this.bytes.length < frame.allocationSize())
       this.bytes = new Uint8Array(frame.allocationSize());
@@ -34,7 +28,9 @@ export function glanceAtImage(image: CanvasImageSource, size: Size): Glance {
   const scale = Math.min(1, SHARPNESS_SIDE / Math.max(size.width, size.height));
   const width = Math.ceil(size.width * scale);
   const height = Math.ceil(size.height * scale);
-  const context = new OffscreenCanvas(width, height).getContext("2d")!;
+  const context = new OffscreenCanvas(width, height).getContext("2d", {
+    willReadFrequently: false,
+  })!;
   context.drawImage(image, 0, 0, width, height);
   const bytes = context.getImageData(0, 0, width, height).data;
   for (let at = 0; at < bytes.length; at += 4) {

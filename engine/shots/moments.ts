@@ -1,6 +1,7 @@
 import { clamp } from "@/mix/math";
 import { average } from "@/mix/plan/lists";
 import type { Moment } from "@/mix/schema/survey";
+import { splitIntoShots } from "./edits";
 import type { Reading } from "./reading";
 import { followSubject, type Place } from "./subject";
 
@@ -14,59 +15,35 @@ export interface Orientation {
 const JOLT = 0.8;
 /** The share of the picture in motion, and the camera speed, that feel lively. */
 const [LIVELY_SHARE, LIVELY_PAN] = [0.06, 0.6];
-/** An edit changes this much more than the readings on either side of it. */
-const EDIT_JUMP = 0.05;
 
-/** Turns a clip's stretches, each in order of time, into its moments. */
+/** `readings` are in order of time, and may have gaps. */
 export function momentsOf(
-  stretches: Reading[][],
+  readings: Reading[],
   orientation: Orientation,
 ): Moment[] {
-  const levels = stretches.flat().map(({ sharpness }) => sharpness);
-  const usualSharpness = levels.sort((a, b) => a - b)[
-    Math.floor(levels.length * 0.8)
-  ]!;
-  return stretches
-    .flatMap((stretch) =>
-      splitAtEdits(stretch).flatMap((shot, shotIndex) => {
-        const [xs, ys] = [followSubject(shot, "x"), followSubject(shot, "y")];
-        return shot.map((reading, i) => ({
-          t: reading.t,
-          quality:
-            qualityAt(shot, i, usualSharpness) *
-            inView(xs[i]!) *
-            inView(ys[i]!),
-          liveliness: livelinessAt(shot, i, xs[i]!.certainty),
-          ...upright(xs[i]!.at, ys[i]!.at, orientation),
-          certainty: (xs[i]!.certainty + ys[i]!.certainty) / 2,
-          opensShot: i === 0 && shotIndex > 0,
-        }));
-      }),
-    )
-    .sort((a, b) => a.t - b.t);
+  const levels = readings
+    .map(({ sharpness }) => sharpness)
+    .sort((a, b) => a - b);
+  const usualSharpness = levels[Math.floor(levels.length * 0.8)]!;
+  return splitIntoShots(readings).flatMap(({ shot, followsEdit }) => {
+    const [xs, ys] = [followSubject(shot, "x"), followSubject(shot, "y")];
+    return shot.map((reading, i) => {
+      const [x, y] = [xs[i]!, ys[i]!];
+      return {
+        t: reading.t,
+        quality: qualityAt(shot, i, usualSharpness) * inView(x) * inView(y),
+        liveliness: livelinessAt(shot, i, x.certainty),
+        ...upright(x.at, y.at, orientation),
+        certainty: (x.certainty + y.certainty) / 2,
+        opensShot: i === 0 && followsEdit,
+      };
+    });
+  });
 }
 
 /** Whether the picture is of any use, judged without the rest of its clip. */
 export const isWatchable = ({ exposure, sharpness }: Reading): boolean =>
   exposure > 0.2 && sharpness > 0.15;
-
-/** Each shot's first reading loses its change, which belongs to no shot. */
-function splitAtEdits(stretch: Reading[]): Reading[][] {
-  const upheaval = (index: number): number => {
-    const change = stretch[index]?.change;
-    return change ? change.moved + change.recoloured : 0;
-  };
-  const shots: Reading[][] = [];
-  stretch.forEach((reading, i) => {
-    const around = Math.max(upheaval(i - 1), upheaval(i + 1));
-    const isEdit =
-      upheaval(i) > 1.8 * around + EDIT_JUMP ||
-      (reading.change?.recoloured ?? 1) > 0.3;
-    if (i === 0 || isEdit) shots.push([{ ...reading, change: undefined }]);
-    else shots.at(-1)!.push(reading);
-  });
-  return shots;
-}
 
 function qualityAt(
   shot: Reading[],

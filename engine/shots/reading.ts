@@ -3,6 +3,7 @@ import { changeBetween } from "./change";
 import { standoutDetail } from "./detail";
 import type { Glance } from "./glance";
 import { meanOf, type Grid } from "./grid";
+import { paletteOf } from "./palette";
 
 /** Something summed down each column, and along each row. */
 export interface Profiles {
@@ -18,14 +19,14 @@ export interface Reading {
   exposure: number;
   sharpness: number;
   detail: Profiles;
+  palette: Float32Array;
   /** Since the reading before; missing at the start of a stretch. */
   change?: {
     /** Longer sides of the picture a second. */
     pan: { x: number; y: number };
     motion: Profiles;
-    /** The shares of the picture that moved, and whose colours are new. */
+    /** The share of the picture that moved. */
     moved: number;
-    recoloured: number;
   };
 }
 
@@ -40,9 +41,10 @@ export function readGlance(now: TimedGlance, before?: TimedGlance): Reading {
     exposure: exposureOf(now.light),
     sharpness: now.sharpness,
     detail: profilesOf(detail),
+    palette: paletteOf(now),
   };
   if (before?.light.values.length !== now.light.values.length) return reading;
-  const { camera, motion, recoloured } = changeBetween(before, now);
+  const { camera, motion } = changeBetween(before, now);
   const moved = meanOf(motion.values);
   // Near scenery slips past a moving camera too, but it seldom stands out.
   motion.values.forEach((value, at) => {
@@ -52,7 +54,7 @@ export function readGlance(now: TimedGlance, before?: TimedGlance): Reading {
   const pan = { x: camera[0]! / seconds, y: camera[3]! / seconds };
   return {
     ...reading,
-    change: { pan, motion: profilesOf(motion), moved, recoloured },
+    change: { pan, motion: profilesOf(motion), moved },
   };
 }
 

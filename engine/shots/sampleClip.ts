@@ -1,4 +1,4 @@
-import { spreadPlace } from "./budget";
+import type { Budget } from "./budget";
 import { isWatchable } from "./moments";
 import { readGlance, type Reading, type TimedGlance } from "./reading";
 
@@ -7,81 +7,82 @@ export interface Footage {
   durationSec: number;
   /** The last time at or before `t` from which decoding can start. */
   keyBefore(t: number): Promise<number>;
-  glancesFrom(key: number): AsyncIterable<TimedGlance>;
+  glancesFrom(key: number, seconds: number): AsyncIterable<TimedGlance>;
 }
 
-/** A stretch holds the longest usual shot, with room to spare. */
-const STRETCH_SEC = 2.6;
+interface Stretch {
+  key: number;
+  /** Watchable footage to see from there. */
+  goalSec: number;
+  /** How far it may go in search of that. */
+  mostSec: number;
+  /** Where the next stretch of the clip starts. */
+  nextKey: number;
+}
+
 /** In search of footage that is not black or blurred, this much more is seen. */
 const MOST_SEARCH = 3;
 const LEAST_SEARCH_SEC = 12;
-/** Where there are other places to try, a bad one is left after this long. */
-const PATIENCE_SEC = 0.3;
+/** With key frames this close, another place is tried sooner than reading on. */
+const CLOSE_KEYS_SEC = 2.5;
+const GOLDEN = 0.618034;
 
 /**
- * Reads stretches from all over a clip until it has seen `wantedSec` of
- * watchable footage. `report` takes the share that is done, and may throw.
+ * Reads stretches from all over a clip until it has seen enough watchable
+ * footage, and gives them in order of time. `report` may throw to cancel.
  */
 export async function sampleClip(
   footage: Footage,
-  wantedSec: number,
+  budget: Budget,
   report: (fraction: number) => Promise<void>,
-): Promise<Reading[][]> {
-  // Nearly all is as cheap as all, which takes one stretch.
-  if (wantedSec >= 0.8 * footage.durationSec)
-    wantedSec = Math.max(wantedSec, footage.durationSec);
-  const count = Math.ceil(wantedSec / STRETCH_SEC);
-  const keys = await placesToTry(footage, wantedSec, count);
-  const stretchSec = Math.max(
-    Math.min(STRETCH_SEC, wantedSec),
-    wantedSec / keys.length,
-  );
-  const mostSec = Math.max(LEAST_SEARCH_SEC, MOST_SEARCH * wantedSec);
-  const stretches: Reading[][] = [];
+): Promise<Reading[]> {
+  // Nearly all costs as much as all, which takes only one stretch.
+  const isWhole = budget.wantedSec >= 0.8 * footage.durationSec;
+  const wantedSec = isWhole ? footage.durationSec : budget.wantedSec;
+  const stretches = isWhole
+    ? [{ key: 0, goalSec: Infinity, mostSec: Infinity, nextKey: Infinity }]
+    : await stretchesToTry(footage, budget);
+  const searchSec = Math.max(LEAST_SEARCH_SEC, MOST_SEARCH * wantedSec);
+  const readings: Reading[] = [];
   let [goodSec, spentSec] = [0, 0];
-  for (const key of keys) {
-    if (goodSec >= wantedSec - PATIENCE_SEC || spentSec >= mostSec) break;
-    const later = stretches.filter((seen) => seen.at(-1)!.t >= key);
-    const endSec = Math.min(...later.map((seen) => seen[0]!.t));
-    if (endSec <= key + PATIENCE_SEC) continue;
-    const stretch: Reading[] = [];
-    const goodBefore = goodSec;
+  for (const { key, goalSec, mostSec, nextKey } of stretches) {
+    if (goodSec > wantedSec - 0.9 * budget.stretchSec || spentSec >= searchSec)
+      break;
+    const enoughSec = goodSec + goalSec;
     let before: TimedGlance | undefined;
-    for await (const glance of footage.glancesFrom(key)) {
-      if (glance.t >= endSec) break;
+    for await (const glance of footage.glancesFrom(key, mostSec)) {
+      if (glance.t >= nextKey) break;
       const reading = readGlance(glance, before);
       const stepSec = glance.t - (before ?? glance).t;
-      stretch.push(reading);
+      readings.push(reading);
       before = glance;
       spentSec += stepSec;
       if (isWatchable(reading)) goodSec += stepSec;
-      await report(
-        Math.min(1, goodSec / Math.min(wantedSec, footage.durationSec)),
-      );
-      const isHopeless =
-        keys.length > 2 * count + 1 &&
-        goodSec === goodBefore &&
-        glance.t - key > PATIENCE_SEC;
-      if (
-        isHopeless ||
-        goodSec - goodBefore >= stretchSec ||
-        spentSec >= mostSec
-      )
-        break;
+      await report(Math.min(1, goodSec / wantedSec));
+      if (goodSec >= enoughSec || spentSec >= searchSec) break;
     }
-    if (stretch.length > 0) stretches.push(stretch);
   }
-  return stretches;
+  return readings.sort((a, b) => a.t - b.t);
 }
 
-async function placesToTry(
+/** In an order that is evenly spread however few are taken. None overlap. */
+async function stretchesToTry(
   { durationSec, keyBefore }: Footage,
-  wantedSec: number,
-  count: number,
-): Promise<number[]> {
-  if (wantedSec >= durationSec) return [0];
+  { wantedSec, stretchSec }: Budget,
+): Promise<Stretch[]> {
+  const count = Math.ceil(wantedSec / stretchSec);
   const keys = new Set<number>();
   for (let i = 0; i < 4 * count + 4; i++)
-    keys.add(await keyBefore(spreadPlace(i) * Math.max(0, durationSec - 1)));
-  return [...keys];
+    keys.add(await keyBefore(((0.5 + i * GOLDEN) % 1) * durationSec));
+  const areClose =
+    keys.size > Math.min(2 * count, durationSec / CLOSE_KEYS_SEC);
+  const rising = [...keys, durationSec].sort((a, b) => a - b);
+  return [...keys].map((key) => {
+    const nextKey = rising[rising.indexOf(key) + 1]!;
+    const share = (nextKey - key) / durationSec;
+    const goalSec = Math.max(stretchSec, share * wantedSec);
+    return areClose
+      ? { key, nextKey, goalSec: Infinity, mostSec: goalSec }
+      : { key, nextKey, goalSec, mostSec: Infinity };
+  });
 }

@@ -15,18 +15,33 @@ export class Skimmer {
   private readonly reader = new FrameReader();
   private frames: VideoFrame[] = [];
   private failure: unknown = null;
+  private dueSec = 0;
   private wake = (): void => {};
+  private readonly decoder = new VideoDecoder({
+    output: (frame) => this.receive(frame),
+    error: (error) => {
+      this.failure = error;
+      this.wake();
+    },
+  });
 
   constructor(
     private readonly clip: Clip,
     private readonly config: VideoDecoderConfig,
     private readonly signal: AbortSignal,
-  ) {}
+  ) {
+    this.decoder.addEventListener("dequeue", () => this.wake());
+  }
 
-  /** From a key packet on, until the clip ends or the caller stops asking. */
-  async *glancesFrom(key: EncodedPacket): AsyncGenerator<TimedGlance, void> {
-    const decoder = this.openDecoder(key);
-    const packets = this.neededPackets(key);
+  /** From a key packet on, for `seconds` or until the caller stops asking. */
+  async *glancesFrom(
+    key: EncodedPacket,
+    seconds: number,
+  ): AsyncGenerator<TimedGlance, void> {
+    const { decoder } = this;
+    if (decoder.state === "unconfigured") decoder.configure(this.config);
+    this.dueSec = Math.max(key.timestamp, this.clip.originSec) - 0.001;
+    const packets = this.neededPackets(key, this.dueSec + seconds);
     let [isFed, isDone] = [false, false];
     const finish = (): void => {
       isDone = true;
@@ -46,33 +61,26 @@ export class Skimmer {
       }
       if (this.failure) throw this.failure;
     } finally {
-      if (decoder.state !== "closed") decoder.close();
+      if (!isDone && decoder.state === "configured") decoder.reset();
       this.frames.splice(0).forEach((frame) => frame.close());
       await packets.return();
     }
   }
 
-  private openDecoder(key: EncodedPacket): VideoDecoder {
-    let dueSec = Math.max(key.timestamp, this.clip.originSec) - 0.001;
-    const decoder = new VideoDecoder({
-      output: (frame) => {
-        if (frame.timestamp / 1e6 < dueSec) return frame.close();
-        dueSec = frame.timestamp / 1e6 + GLANCE_STEP_SEC;
-        this.frames.push(frame);
-        this.wake();
-      },
-      error: (error) => {
-        this.failure = error;
-        this.wake();
-      },
-    });
-    decoder.addEventListener("dequeue", () => this.wake());
-    decoder.configure(this.config);
-    return decoder;
+  close(): void {
+    if (this.decoder.state !== "closed") this.decoder.close();
+  }
+
+  private receive(frame: VideoFrame): void {
+    if (frame.timestamp / 1e6 < this.dueSec) return frame.close();
+    this.dueSec = frame.timestamp / 1e6 + GLANCE_STEP_SEC;
+    this.frames.push(frame);
+    this.wake();
   }
 
   private async *neededPackets(
     key: EncodedPacket,
+    endSec: number,
   ): AsyncGenerator<EncodedPacket, void> {
     const lengthBytes = lengthBytesOf(this.config);
     for (
@@ -83,6 +91,7 @@ export class Skimmer {
       // Pictures that show before the key lean on ones that were not decoded.
       if (packet.timestamp < key.timestamp) continue;
       if (!lengthBytes || !isDisposable(packet.data, lengthBytes)) yield packet;
+      if (packet.timestamp >= endSec) return;
     }
   }
 

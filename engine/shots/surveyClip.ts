@@ -6,7 +6,7 @@ import { claimDecoder, frameAt } from "../media/clipFrames";
 import { damaged } from "../media/faults";
 import { sizeOf } from "../media/fileBytes";
 import type { Job } from "../media/job";
-import { secondsToSee } from "./budget";
+import { budgetFor } from "./budget";
 import { momentsOf } from "./moments";
 import { sampleClip, type Footage } from "./sampleClip";
 import { Skimmer } from "./skimmer";
@@ -40,32 +40,32 @@ async function skim(
 ): Promise<Moment[]> {
   const { track } = clip;
   const { averagePacketRate } = await track.computePacketStats(RATE_PACKETS);
-  const wantedSec = secondsToSee(shareSec, {
+  const budget = budgetFor(shareSec, {
     pixelsASecond: width * height * averagePacketRate,
     bytesASecond: (await sizeOf(id)) / durationSec,
   });
-  const footage = await footageOf(clip, durationSec, job.signal);
-  const release = await claimDecoder();
-  const stretches = await sampleClip(footage, wantedSec, job.report).finally(
-    release,
-  );
-  if (stretches.length === 0) throw damaged("clip");
-  return momentsOf(stretches, {
+  const orientation = {
     rotation: await track.getRotation(),
     isFlipped: await track.getFlip(),
-  });
-}
-
-async function footageOf(
-  clip: Clip,
-  durationSec: number,
-  signal: AbortSignal,
-): Promise<Footage> {
+  };
   const skimmer = new Skimmer(
     clip,
-    (await clip.track.getDecoderConfig())!,
-    signal,
+    (await track.getDecoderConfig())!,
+    job.signal,
   );
+  const release = await claimDecoder();
+  try {
+    const footage = footageOf(clip, durationSec, skimmer);
+    const readings = await sampleClip(footage, budget, job.report);
+    if (readings.length === 0) throw damaged("clip");
+    return momentsOf(readings, orientation);
+  } finally {
+    skimmer.close();
+    release();
+  }
+}
+
+function footageOf(clip: Clip, durationSec: number, skimmer: Skimmer): Footage {
   const keyAt = async (
     t: number,
     metadataOnly: boolean,
@@ -79,8 +79,8 @@ async function footageOf(
     durationSec,
     keyBefore: async (t) =>
       Math.max(0, (await keyAt(t, true)).timestamp - clip.originSec),
-    async *glancesFrom(key) {
-      yield* skimmer.glancesFrom(await keyAt(key, false));
+    async *glancesFrom(key, seconds) {
+      yield* skimmer.glancesFrom(await keyAt(key, false), seconds);
     },
   };
 }

@@ -85,5 +85,5 @@ async function surveyPhoto({
   );
   const reading = readGlance({ t: 0, ...glanceAtImage(photo, photo) });
   photo.close();
-  return momentsOf([[reading]], { rotation: 0, isFlipped: false });
+  return momentsOf([reading], { rotation: 0, isFlipped: false });
 }

@@ -18,7 +18,7 @@ function film(
   const readings = glances.map((glance, i) =>
     readGlance(glance, glances[i - 1]),
   );
-  return momentsOf([readings], orientation);
+  return momentsOf(readings, orientation);
 }
 
 const panned =

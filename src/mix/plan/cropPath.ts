@@ -24,6 +24,9 @@ const DEAD_ZONE = 0.12;
 export function planCropPath(framing: Framing): CropPoint[] {
   const { item, inSec, lengthSec, aspect, scale } = framing;
   const moments = momentsAround(framing);
+  // Beyond what was seen, the crop goes on a little and then waits.
+  const seenFrom = (moments[0]?.t ?? 0) - SMOOTHING_SEC;
+  const seenTo = (moments.at(-1)?.t ?? 0) + SMOOTHING_SEC;
   const steps = Math.ceil(lengthSec / POINT_STEP_SEC);
   const times = Array.from(
     { length: steps + 1 },
@@ -32,7 +35,11 @@ export function planCropPath(framing: Framing): CropPoint[] {
   const shape = item.width / item.height || aspect;
   const follow = (axis: "x" | "y", extent: number): number[] => {
     const places = times.map((t) => {
-      const sourceSec = Math.min(inSec + t, item.durationSec);
+      const sourceSec = clamp(
+        inSec + t,
+        seenFrom,
+        Math.min(seenTo, item.durationSec),
+      );
       return clamp(trend(moments, axis, sourceSec), extent / 2, 1 - extent / 2);
     });
     const travel = Math.max(...places) - Math.min(...places);

@@ -1,34 +1,50 @@
 import type { Moment } from "../schema/survey";
 
-/** Moments farther apart than this have unseen footage between them. */
-const UNSEEN_SEC = 0.6;
 const STEP_SEC = 0.2;
+/** Far from what was seen, steps grow until a whole clip takes this many. */
 const MOST_GUESSES = 200;
 /** Unseen footage ranks below what was seen, and just above a repeat. */
 const DOUBT = 0.27;
-/** It ranks above black, too. */
+/** A moment still says something of the footage this near to it, in seconds. */
+const NEAR_SEC = 1.2;
+/** Unseen footage ranks above black. */
 const LEAST_QUALITY = 0.15;
 
 /** Fills the gaps of a survey with guesses from the moments on either side. */
 export function withGuesses(seen: Moment[], durationSec: number): Moment[] {
-  const step = Math.max(STEP_SEC, durationSec / MOST_GUESSES);
+  const longestStep = Math.max(STEP_SEC, durationSec / MOST_GUESSES);
   const between = (before?: Moment, after?: Moment): Moment[] => {
+    const sides = [before, after].flatMap((side) => side ?? []);
     const from = before ? before.t + STEP_SEC : 0;
-    const gap = (after?.t ?? durationSec) - from;
-    if (seen.length > 0 && gap < UNSEEN_SEC - STEP_SEC) return [];
-    const likely = Math.min(before?.quality ?? 1, after?.quality ?? 1);
-    return Array.from({ length: Math.ceil(gap / step) || 1 }, (_, i) => ({
-      t: from + i * step,
-      quality: Math.max(LEAST_QUALITY, likely - DOUBT),
-      liveliness: Math.min(before?.liveliness ?? 0, after?.liveliness ?? 0),
-      x: 0.5,
-      y: 0.5,
-      certainty: 0,
-      opensShot: false,
-    }));
+    const to = (after?.t ?? durationSec) - STEP_SEC / 2;
+    const guesses: Moment[] = [];
+    for (let t = from; t < to;) {
+      guesses.push(guessAt(t, sides));
+      const grown = before ? Math.max(STEP_SEC, (t - from) / 2) : Infinity;
+      t += Math.min(longestStep, grown);
+    }
+    return guesses;
   };
-  return [
+  const moments = [
     ...between(undefined, seen[0]),
     ...seen.flatMap((moment, i) => [moment, ...between(moment, seen[i + 1])]),
   ];
+  return moments.length > 0 ? moments : [guessAt(0, [])];
+}
+
+function guessAt(t: number, sides: Moment[]): Moment {
+  const away = (side: Moment): number => Math.abs(side.t - t);
+  const distance = Math.min(...sides.map(away));
+  const witnesses = sides.filter((side) => away(side) <= distance + NEAR_SEC);
+  const likely = Math.min(1, ...witnesses.map(({ quality }) => quality));
+  const doubt = Math.min(1, distance / NEAR_SEC);
+  return {
+    t,
+    quality: Math.max(LEAST_QUALITY * doubt, likely - DOUBT * doubt),
+    liveliness: sides.find((side) => away(side) === distance)?.liveliness ?? 0,
+    x: 0.5,
+    y: 0.5,
+    certainty: 0,
+    opensShot: false,
+  };
 }
