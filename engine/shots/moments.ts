@@ -13,6 +13,8 @@ export interface Orientation {
 
 /** A change of the camera's speed, in longer sides a second, that looks shaken. */
 const JOLT = 0.8;
+/** How far under its clip's usual sharpness a picture is still fine, and blurred. */
+const [SHARPNESS_SLACK, BLUR_DROP] = [0.1, 0.38];
 /** The share of the picture in motion, and the camera speed, that feel lively. */
 const [LIVELY_SHARE, LIVELY_PAN] = [0.06, 0.6];
 
@@ -57,7 +59,11 @@ function qualityAt(
       ? Math.hypot(next.pan.x - change.pan.x, next.pan.y - change.pan.y)
       : 0;
   // Soft light or fog is no flaw if the whole clip has it.
-  const focus = clamp((sharpness + 0.05) / (0.8 * usualSharpness + 0.05), 0, 1);
+  const focus = clamp(
+    (sharpness - usualSharpness + BLUR_DROP) / (BLUR_DROP - SHARPNESS_SLACK),
+    0,
+    1,
+  );
   const steadiness = 1 - 0.6 * clamp(jolt / JOLT, 0, 1) ** 2;
   return exposure * (0.1 + 0.9 * focus) * steadiness;
 }

@@ -46,8 +46,9 @@ export async function sampleClip(
   const readings: Reading[] = [];
   let [goodSec, spentSec] = [0, 0];
   for (const { key, goalSec, mostSec, nextKey } of stretches) {
-    if (goodSec > wantedSec - 0.9 * budget.stretchSec || spentSec >= searchSec)
-      break;
+    const hasEnough =
+      goodSec > Math.max(0, wantedSec - 0.9 * budget.stretchSec);
+    if (hasEnough || spentSec >= searchSec) break;
     const enoughSec = goodSec + goalSec;
     let before: TimedGlance | undefined;
     for await (const glance of footage.glancesFrom(key, mostSec)) {

@@ -42,6 +42,7 @@ describe("sampling", () => {
 
   test("reads a short clip whole, and nothing twice", async () => {
     expect(await timesSeen({ durationSec: 11 })).toHaveLength(44);
+    expect(await timesSeen({ durationSec: 0.2 })).toEqual([0]);
     const times = await timesSeen({ durationSec: 14 });
     expect(new Set(times).size).toBe(times.length);
   });
