@@ -1,23 +1,14 @@
-import { Fault } from "@/mix/fault";
 import type { FrameDescription } from "@/mix/frame/description";
 import type { Size } from "@/mix/geometry";
 import type { Scene } from "@/mix/scene";
 import { graphics } from "../device/graphics";
 import { nextTask } from "../jobs/waiting";
 import { Context } from "./gl/context";
-import { Plate } from "./gl/plate";
 import { typicalFrames } from "./rehearsal";
 import { Studio } from "./studio";
 import type { Picture, Route, Sprite } from "./types";
 
 export type { Picture, Sprite };
-
-const BT709: VideoColorSpaceInit = {
-  primaries: "bt709",
-  transfer: "bt709",
-  matrix: "bt709",
-  fullRange: false,
-};
 
 /** Draws described frames, for the preview and the export alike. */
 export class Compositor {
@@ -27,7 +18,6 @@ export class Compositor {
   private readonly route: Route = graphics().isSoftware ? "planes" : "direct";
   private studio: Studio | null = null;
   private size: Size;
-  private bytes = new Uint8Array();
 
   /** A "file" compositor is only captured; its canvas may stay blank. */
   constructor(
@@ -73,13 +63,7 @@ export class Compositor {
 
   /** The last frame drawn. The caller closes it. */
   async capture(timestamp: number): Promise<VideoFrame> {
-    const film = this.studio?.film;
-    const frame = film
-      ? this.readBack(film, timestamp)
-      : await this.snapshot(timestamp);
-    if (this.studio && !this.context.gl.isContextLost()) return frame;
-    frame.close();
-    throw new Fault("interrupted", "The system interrupted the drawing.");
+    return this.studio?.film?.frame(timestamp) ?? this.snapshot(timestamp);
   }
 
   dispose(): void {
@@ -95,30 +79,14 @@ export class Compositor {
     return frame;
   }
 
-  private readBack(film: Plate, timestamp: number): VideoFrame {
-    const { width, height } = this.size;
-    const length = 1.5 * width * height;
-    if (this.bytes.length !== length) this.bytes = new Uint8Array(length);
-    film.luma.readInto(this.bytes);
-    film.chroma.readInto(this.bytes.subarray(width * height));
-    return new VideoFrame(this.bytes, {
-      format: "NV12",
-      codedWidth: width,
-      codedHeight: height,
-      colorSpace: BT709,
-      timestamp,
-    });
-  }
-
   /** Work that a lost context spoils is done again once it is back. */
   private async withStudio(work: (studio: Studio) => unknown): Promise<void> {
     const { gl } = this.context;
     do {
       await this.context.ready();
       try {
-        const film = (): Plate | null =>
-          this.skipsCanvas ? new Plate(gl) : null;
-        await work((this.studio ??= new Studio(gl, this.route, film())));
+        this.studio ??= new Studio(gl, this.route, this.skipsCanvas);
+        await work(this.studio);
       } catch (error) {
         if (!gl.isContextLost()) throw error;
       }

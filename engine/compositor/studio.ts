@@ -1,5 +1,6 @@
 import type { FrameDescription } from "@/mix/frame/description";
 import type { Size } from "@/mix/geometry";
+import { Film } from "./film";
 import { Gpu, type Sheet } from "./gl/gpu";
 import { Plate } from "./gl/plate";
 import { Lane, viewOfPlate } from "./lane";
@@ -14,6 +15,8 @@ const TINY = { width: 2, height: 2 };
 
 /** Everything that lives on the GPU, and so ends when its context is lost. */
 export class Studio {
+  /** Frames are drawn here, if not on the canvas. */
+  readonly film: Film | null;
   private readonly gpu: Gpu;
   private readonly lanes: Lane[];
   private readonly looks: LookPainter;
@@ -21,12 +24,12 @@ export class Studio {
   /** Stand-ins for what a rehearsal reads and writes. */
   private readonly props: [Plate, Plate];
 
-  /** Frames are drawn on `film` if there is one, else on the canvas. */
   constructor(
     gl: WebGL2RenderingContext,
     private readonly route: Route,
-    readonly film: Plate | null,
+    skipsCanvas: boolean,
   ) {
+    this.film = skipsCanvas ? new Film(gl) : null;
     this.gpu = new Gpu(gl);
     this.lanes = [new Lane(this.gpu, route), new Lane(this.gpu, route)];
     this.looks = new LookPainter(this.gpu);
@@ -47,9 +50,11 @@ export class Studio {
       }),
     );
     const hasLayers = sprites.length + layersOf(description).length > 0;
-    const canvas = { description, size, sheets: this.sheets(size, hasLayers) };
+    const sheets = this.film?.sheets(size, hasLayers) ?? ON_CANVAS;
+    const canvas = { description, size, sheets };
     this.looks.draw(canvas, views);
-    this.sprites.draw(sprites, canvas.sheets, frameUniforms(canvas));
+    this.sprites.draw(sprites, sheets, frameUniforms(canvas));
+    this.film?.readBack();
   }
 
   /** Compiles all that a frame needs, and leaves the picture as it is. */
@@ -70,12 +75,5 @@ export class Studio {
       this.looks.draw({ description, size, sheets: ON_CANVAS }, views);
       gpu.draw(SPRITE_PASS, ON_CANVAS, { spriteImage: read.luma.texture });
     });
-  }
-
-  private sheets(size: Size, hasLayers: boolean): Sheet[] {
-    if (!this.film) return ON_CANVAS;
-    return hasLayers || size.width % 4 !== 0
-      ? this.film.sheets(size)
-      : this.film.packedSheets(size);
   }
 }

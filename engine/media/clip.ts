@@ -12,6 +12,7 @@ import {
   refuseBySize,
   unsupported,
 } from "./faults";
+import { tagAsPlayersDo } from "./untagged";
 
 export interface Clip {
   track: InputVideoTrack;
@@ -56,6 +57,7 @@ async function readIndex(file: FileId): Promise<Clip> {
   if (await isProtected(track)) throw copyProtected("clip");
   if (!(await track.canDecode()) && !(await admitDeepVp9(track)))
     throw unsupported("clip", await codecOf(track));
+  await tagAsPlayersDo(track);
   const packets = new EncodedPacketSink(track);
   const first = await packets.getFirstKeyPacket({ verifyKeyPackets: true });
   if (!first) throw damaged("clip");

@@ -17,8 +17,8 @@ const CLIP_SEC = 1;
 
 const pictures = new Map<string, Picture>();
 const compositors = {
-  screen: new Compositor(new OffscreenCanvas(1, 1), "screen"),
-  file: new Compositor(new OffscreenCanvas(1, 1), "file"),
+  screen: new Compositor(document.createElement("canvas"), "screen"),
+  file: new Compositor(document.createElement("canvas"), "file"),
 };
 
 /** Keeps a photo, or one frame of a clip, under `id`. */

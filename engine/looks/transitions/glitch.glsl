@@ -3,8 +3,8 @@
 vec3 look(vec2 uv) {
   float damage = unit(1.5 * swell(progress));
   float moment = frameNumber();
-  float coarse = random(floor(uv.y * 9.0), moment);
-  float fine = random(floor(uv.y * mix(14.0, 60.0, coarse)), moment + 999.0);
+  float coarse = random(floor(uv.y * 8.0), moment);
+  float fine = random(floor(uv.y * (coarse < 0.7 ? 16.0 : 64.0)), moment + 999.0);
   float tear = damage * (fine - 0.5) * step(0.45, coarse);
   vec2 place = mirrored(uv + vec2(0.3 * tear, 0));
   float amount = step(0.25 + 0.5 * fine, progress);

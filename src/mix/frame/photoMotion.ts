@@ -9,7 +9,7 @@ export interface Motion {
   lean: number;
 }
 
-const MOST_LEAN = 0.07;
+const MOST_LEAN = 0.055;
 
 /** `progress` runs from 0 to 1 over the shot; `seed` picks the direction. */
 export function photoMotion(

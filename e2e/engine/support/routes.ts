@@ -1,0 +1,20 @@
+function claimGpu() {
+  const gl = WebGL2RenderingContext.prototype;
+  const { getParameter } = gl;
+  const UNMASKED_RENDERER = 0x9246;
+  gl.getParameter = function (name) {
+    return name === UNMASKED_RENDERER ? "A GPU" : getParameter.call(this, name);
+  };
+}
+
+function hideSamples() {
+  VideoFrame.prototype.copyTo = () =>
+    Promise.reject(new DOMException("Opaque frame", "NotSupportedError"));
+}
+
+/** Scripts that send the compositor down each of its ways in and out. */
+export const ROUTES = {
+  "without a GPU": undefined,
+  "as with a GPU": claimGpu,
+  "when frames cannot be copied": hideSamples,
+};

@@ -1,0 +1,48 @@
+import type { Size } from "@/mix/geometry";
+import type { Sheet } from "./gl/gpu";
+import { Plate } from "./gl/plate";
+
+const BT709: VideoColorSpaceInit = {
+  primaries: "bt709",
+  transfer: "bt709",
+  matrix: "bt709",
+  fullRange: false,
+};
+
+/** Takes frames in the form that an encoder wants, so that nothing converts them. */
+export class Film {
+  private readonly plate: Plate;
+  private size: Size = { width: 0, height: 0 };
+  private bytes = new Uint8Array();
+
+  constructor(gl: WebGL2RenderingContext) {
+    this.plate = new Plate(gl);
+  }
+
+  /** `blends` tells whether anything will be laid over the picture. */
+  sheets(size: Size, blends: boolean): Sheet[] {
+    this.size = size;
+    return blends || size.width % 4 !== 0
+      ? this.plate.sheets(size)
+      : this.plate.packedSheets(size);
+  }
+
+  readBack(): void {
+    const pixels = this.size.width * this.size.height;
+    if (this.bytes.length !== 1.5 * pixels)
+      this.bytes = new Uint8Array(1.5 * pixels);
+    this.plate.luma.readInto(this.bytes);
+    this.plate.chroma.readInto(this.bytes.subarray(pixels));
+  }
+
+  /** A copy of what was last read back. */
+  frame(timestamp: number): VideoFrame {
+    return new VideoFrame(this.bytes, {
+      format: "NV12",
+      codedWidth: this.size.width,
+      codedHeight: this.size.height,
+      colorSpace: BT709,
+      timestamp,
+    });
+  }
+}
