@@ -32,8 +32,11 @@ export class MovieFile {
   private readonly audio = new AudioSampleSource({
     codec: "aac",
     bitrate: AUDIO_BITRATE,
+    onEncodedPacket: () => this.soundPackets++,
   });
   private isWriting = false;
+  /** On a busy thread a second of sound can take long, a packet at a time. */
+  private soundPackets = 0;
 
   constructor(target: FileId, encoding: VideoEncodingConfig, frames: number) {
     const stream = new WritableStream<StreamTargetChunk>({
@@ -110,6 +113,11 @@ export class MovieFile {
       const detail = error instanceof Error ? error.message : error;
       throw new Fault("interrupted", `The ${kind} encoder failed: ${detail}`);
     });
-    return unlessStalled(`${kind} encoder`, explained, () => this.isWriting);
+    let packetsSeen = this.soundPackets;
+    return unlessStalled(`${kind} encoder`, explained, () => {
+      const hasMoved = packetsSeen !== this.soundPackets;
+      packetsSeen = this.soundPackets;
+      return this.isWriting || hasMoved;
+    });
   }
 }

@@ -17,11 +17,10 @@ import {
 } from "../files/localFile";
 import { requestLibraryAccess } from "./access";
 import { convertMedia } from "./convertMedia";
+import { isSameFile } from "./sameFile";
 import type { LibraryAsset, MediaLibrary } from "./types";
 
 const SEARCH_PAGE = 2000;
-/** The library and the engine measure a clip's length a little differently. */
-const SAME_LENGTH_SEC = 0.5;
 
 const events = createNanoEvents<{ widened(): void }>();
 
@@ -76,15 +75,10 @@ export const library: MediaLibrary = {
     return isIosAsset(assetId) ? "cloud" : null;
   },
 
-  async findByFile({ kind, fileName, durationSec }) {
+  async findByFile(file) {
     for (let offset = 0; ; offset += SEARCH_PAGE) {
       const { assets, hasMore } = await library.list(offset, SEARCH_PAGE);
-      const match = assets.find(
-        (asset) =>
-          asset.kind === kind &&
-          asset.fileName === fileName &&
-          Math.abs(asset.durationSec - durationSec) < SAME_LENGTH_SEC,
-      );
+      const match = assets.find((asset) => isSameFile(asset, file));
       if (match || !hasMore) return match ?? null;
     }
   },
