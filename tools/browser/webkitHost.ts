@@ -30,8 +30,14 @@ export const webkitHost: BrowserHost = async (request) => {
 
   const browser = launch(program, pathToFileURL(page).href, folder);
   const ended = once(browser, "close");
+  const stop = (): void => {
+    const isRunning = browser.exitCode === null && !browser.signalCode;
+    if (browser.pid && isRunning) process.kill(-browser.pid);
+  };
+  process.once("exit", stop);
   const close = async (): Promise<void> => {
-    if (browser.pid && browser.exitCode === null) process.kill(-browser.pid);
+    process.off("exit", stop);
+    stop();
     await ended.catch(() => {});
     server.clients.forEach((client) => client.terminate());
     server.close();
@@ -84,6 +90,8 @@ function iphoneShim(address: string, { width, height }: Size): string {
 <script>{
   for (const name of ["AudioEncoder", "AudioDecoder", "AudioData", "EncodedAudioChunk"]) delete window[name];
   Object.assign(window, { innerWidth: ${width}, innerHeight: ${height} });
+  // WebKitGTK crashes if an encoder is the first to use GStreamer.
+  new Audio().canPlayType("audio/mpeg");
   const socket = new WebSocket("${address}");
   const opened = new Promise((resolve) => (socket.onopen = resolve));
   socket.onmessage = ({ data }) => dispatchEvent(new MessageEvent("message", { data }));
