@@ -16,29 +16,34 @@ import plate from "./shaders/plate.glsl";
 import signature from "./shaders/signature.glsl";
 import sprite from "./shaders/sprite.glsl";
 import spriteVertex from "./shaders/sprite.vertex.glsl";
+import steady from "./shaders/steady.glsl";
 import toneMap from "./shaders/toneMap.glsl";
 import type { Encoding } from "./source/encoding";
 
 /** A pack places this many pieces, and leaves out those that it does not need. */
 const OVERLAY_PIECES = 128;
 
-const vertex = (...parts: string[]): string =>
-  [preamble, corner, ...parts].join("\n");
+const BLENDED = "#define BLENDED";
 
-const fragment = (shade: string, ...parts: string[]): string =>
-  [preamble, plate, ...parts, `#define SHADE(uv) ${shade}`, output].join("\n");
+const vertex = (...parts: string[]): string =>
+  ["#define VERTEX", preamble, steady, corner, ...parts].join("\n");
+
+const fragment = (entry: string, ...parts: string[]): string =>
+  [preamble, steady, plate, ...parts, `#define SHADE ${entry}`, output].join(
+    "\n",
+  );
 
 /** Fills its sheets with what the function named `entry` returns. */
 const covering = (entry: string, ...parts: string[]): Pass => ({
   vertex: vertex(coverVertex),
-  fragment: fragment(`vec4(${entry}(uv), 1)`, ...parts),
+  fragment: fragment(entry, ...parts),
 });
 
 export const BLUR_PASS = covering("blur", blur);
 
 export const SPRITE_PASS: Pass = {
   vertex: vertex(spriteVertex),
-  fragment: fragment("sprite(uv)", sprite),
+  fragment: fragment("sprite", BLENDED, sprite),
   pieces: 1,
 };
 
@@ -56,7 +61,7 @@ export const filterPass = (id: string): Pass =>
 
 const scattering = (pack: string): Pass => ({
   vertex: vertex(pieces, pack, overlayVertex),
-  fragment: fragment("overlay(uv)", pieces, pack, overlay),
+  fragment: fragment("overlay", BLENDED, pieces, pack, overlay),
   pieces: OVERLAY_PIECES,
 });
 

@@ -1,13 +1,10 @@
 // What transitions and effects can read.
 
 uniform sampler2D outgoingLuma, outgoingChroma, incomingLuma, incomingChroma;
-uniform mat3x2 outgoingMap, incomingMap;
 
 #ifdef WHOLE_FRAME
 uniform sampler2D outgoingBackLuma, outgoingBackChroma;
 uniform sampler2D incomingBackLuma, incomingBackChroma;
-// The centre and half size of the sharp picture.
-uniform vec4 outgoingInset, incomingInset;
 
 const float BACKDROP_LIGHT = 0.88;
 
@@ -53,6 +50,11 @@ vec3 picture(vec2 uv) {
   return outgoing(uv);
 }
 
+// The outgoing shot until the beat, and the incoming one from it on.
+vec3 nearer(vec2 uv) {
+  return progress < 0.5 ? outgoing(uv) : incoming(uv);
+}
+
 // Mixes the two shots, each read at its own place and only where it shows.
 vec3 either(vec2 outgoingUv, vec2 incomingUv, float amount) {
   vec3 colour = vec3(0);
@@ -82,6 +84,6 @@ vec3 hazy(vec2 uv) {
 vec3 throughSoftness(vec2 uv, vec2 sharpUv) {
   float soft = 1.0 - smoothstep(0.25, 0.5, abs(progress - 0.5));
   vec3 colour = soft * softened(uv);
-  if (soft < 1.0) colour += (1.0 - soft) * either(sharpUv, sharpUv, step(0.5, progress));
+  if (soft < 1.0) colour += (1.0 - soft) * nearer(sharpUv);
   return colour;
 }

@@ -52,6 +52,11 @@ float lineDistance(vec2 point, vec2 from, vec2 to) {
   return length(point - from - along * unit(dot(point - from, along) / dot(along, along)));
 }
 
+// Mirrors a point that lies behind the line through the origin with this normal.
+vec2 folded(vec2 point, vec2 normal) {
+  return point - 2.0 * min(dot(point, normal), 0.0) * normal;
+}
+
 // A four-pointed sparkle.
 float glint(vec2 point) {
   vec2 far = abs(point);

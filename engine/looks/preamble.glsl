@@ -3,18 +3,18 @@
 // A place, `uv`, runs from (0, 0) at the frame's top left to (1, 1).
 // A colour is BT.709 (luma, blue chroma, red chroma): luma from 0 to 1 and
 // chroma from -0.5 to 0.5. Colours mix and dim as they do in RGB. The export
-// draws luma on its own, and is fastest when luma does not depend on chroma.
+// draws luma on its own, so a result's luma must not depend on any chroma.
 
 // Lengths are in units of the frame's shorter side.
-uniform vec2 frameSize;
-uniform float pixel;
+vec2 frameSize;
+float pixel;
 
 // Seconds into the mix, and since the last beat, bar and permitted flash.
-uniform float time, beatAge, barAge, flashAge;
+float time, beatAge, barAge, flashAge;
 // Beats so far, with the fraction of the current one.
-uniform float beats;
+float beats;
 // From 0 to 1: how far a transition has come, and how strong an effect is.
-uniform float progress, strength;
+float progress, strength;
 
 const float TURN = 6.2831853;
 const vec3 LUMA = vec3(0.2126, 0.7152, 0.0722);

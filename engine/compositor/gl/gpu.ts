@@ -1,4 +1,4 @@
-import { createProgramInfo, setUniforms, type ProgramInfo } from "twgl.js";
+import { createProgramInfo, type ProgramInfo } from "twgl.js";
 import { Fault } from "@/mix/fault";
 import type { Surface } from "./surface";
 
@@ -17,6 +17,14 @@ export interface Pass {
   fragment: string;
   /** Quads blended over what is there. Without it, one quad replaces all. */
   pieces?: number;
+}
+
+/** A member of the shaders' `given` goes by its own name. */
+function setUniforms({ uniformSetters }: ProgramInfo, values: Uniforms): void {
+  for (const [name, set] of Object.entries(uniformSetters)) {
+    const value = values[name.replace("given.", "")];
+    if (value !== undefined) set(value);
+  }
 }
 
 /** Runs passes, compiling each the first time that it is used. */

@@ -1,4 +1,5 @@
 void main() {
+  share();
   at = corner();
   gl_Position = position(at);
 }

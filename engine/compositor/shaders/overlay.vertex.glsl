@@ -2,6 +2,7 @@ flat out vec4 pieceColour;
 flat out vec3 pieceForm;
 
 void main() {
+  share();
   Piece piece = place(gl_InstanceID);
   pieceColour = vec4(piece.rgb, piece.opacity);
   pieceForm = vec3(piece.halfSize, piece.shape);

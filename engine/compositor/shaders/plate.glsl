@@ -8,10 +8,14 @@ vec3 fromStored(vec3 stored) {
 }
 
 // The colour is already multiplied by its opacity.
-vec3 toStored(vec4 colour) {
-  return colour.xyz * PLATE_RANGE + PLATE_BLACK * colour.a;
+vec3 toStored(vec3 colour, float opacity) {
+  return colour * PLATE_RANGE + PLATE_BLACK * opacity;
 }
 
 vec3 readPlate(sampler2D luma, sampler2D chroma, vec2 uv) {
+#if defined(SHEET_LUMA) || defined(SHEET_PACKED_LUMA)
+  return vec3(fromStored(texture(luma, uv).rrr).x, 0, 0);
+#else
   return fromStored(vec3(texture(luma, uv).r, texture(chroma, uv).rg));
+#endif
 }

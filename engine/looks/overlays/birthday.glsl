@@ -53,7 +53,7 @@ vec4 paintBalloon(Piece piece, vec2 point) {
   vec2 at = point * vec2(1, 2.4) + vec2(0, 1.2);
   float body = length(vec2(at.x / (0.95 - 0.13 * at.y), at.y / 1.15)) - 1.0;
   float knot = max(abs(at.x) - 0.8 * (at.y - 1.1), at.y - 1.28);
-  float cord = max(abs(at.x - 0.09 * sin(3.0 * (at.y - 1.25))) - 0.018, 1.2 - at.y);
+  float cord = max(abs(at.x - 0.12 * swell(fract(0.5 * at.y - 0.6))) - 0.018, 1.2 - at.y);
   float rubber = filled(piece, min(body, knot));
   float light = 0.78 + 0.28 * glow(at + vec2(0.3, 0.4), 1.6);
   vec3 rgb = piece.rgb * light + 0.5 * glow((at + vec2(0.4, 0.55)) * vec2(1.4, 1), 0.36);
@@ -67,7 +67,7 @@ vec4 paint(Piece piece, vec2 point) {
     float tape = filled(piece, abs(point.y + 0.94) - 0.06);
     return vec4(mix(piece.rgb * (0.95 - 0.07 * point.x), vec3(1), tape), max(cloth, tape));
   }
-  float arm = abs(mod(atan(point.y, point.x + 1e-6), 0.2 * TURN) - 0.1 * TURN);
-  vec2 folded = length(point) * vec2(cos(arm), sin(arm));
-  return vec4(piece.rgb, filled(piece, dot(folded - vec2(1, 0), vec2(0.4, 0.917))));
+  // Folded into half of one of the five points.
+  vec2 at = folded(folded(vec2(abs(point.x), point.y), vec2(-0.809, 0.588)), vec2(0.809, 0.588));
+  return vec4(piece.rgb, filled(piece, dot(vec2(abs(at.x), at.y - 1.0), vec2(0.917, 0.4))));
 }

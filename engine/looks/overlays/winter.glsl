@@ -26,8 +26,8 @@ vec4 paint(Piece piece, vec2 point) {
   if (piece.shape == SNOW) return vec4(piece.rgb, 1.4 * glow(point, 1.0));
   // Folded into half of one of the six arms.
   vec2 at = abs(point);
-  at = abs(at - 2.0 * min(dot(at, vec2(0.866, -0.5)), 0.0) * vec2(0.866, -0.5));
-  at = abs(at - 2.0 * min(dot(at, vec2(0.5, -0.866)), 0.0) * vec2(0.5, -0.866));
+  at = abs(folded(at, vec2(0.866, -0.5)));
+  at = abs(folded(at, vec2(0.5, -0.866)));
   float stem = lineDistance(at, vec2(0), vec2(0.94, 0));
   float inner = lineDistance(at, vec2(0.36, 0), vec2(0.52, 0.22));
   float outer = lineDistance(at, vec2(0.66, 0), vec2(0.8, 0.17));

@@ -1,6 +1,6 @@
 // A whip pan: the camera swings sideways from one shot to the next.
 
-const float TAPS = 16.0;
+const float TAPS = 12.0;
 
 vec3 panorama(vec2 uv, float lag) {
   float across = uv.x + rush(progress) + lag;
@@ -9,7 +9,7 @@ vec3 panorama(vec2 uv, float lag) {
 }
 
 vec3 soften(vec2 uv) {
-  float smear = 0.3 * swell(progress);
+  float smear = 0.24 * swell(progress);
   vec3 sum = vec3(0);
   for (float tap = 0.5; tap < TAPS; tap++) {
     sum += panorama(uv, smear * (tap / TAPS - 0.5));

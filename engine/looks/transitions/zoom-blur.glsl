@@ -1,6 +1,6 @@
 // The camera rushes forwards so fast that the picture streaks from its centre.
 
-const float TAPS = 14.0;
+const float TAPS = 12.0;
 
 float closeness() {
   return 1.0 + 0.55 * swell(progress);
