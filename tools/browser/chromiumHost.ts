@@ -27,7 +27,11 @@ export const launchChromium = (
 ): Promise<BrowserContext> =>
   chromium.launchPersistentContext("", {
     executablePath: findChromium(),
-    args: [...FLAGS, ...(process.env.SWIFTSHADER ? [] : SYSTEM_GL), "--app=data:,"],
+    args: [
+      ...FLAGS,
+      ...(process.env.SWIFTSHADER ? [] : SYSTEM_GL),
+      "--app=data:,",
+    ],
     deviceScaleFactor,
     handleSIGINT: false,
     handleSIGTERM: false,

@@ -1,4 +1,7 @@
-import { hostInPage, launchChromium } from "../../../tools/browser/chromiumHost";
+import {
+  hostInPage,
+  launchChromium,
+} from "../../../tools/browser/chromiumHost";
 import { webkitHost } from "../../../tools/browser/webkitHost";
 
 const [url, platform] = process.argv.slice(2);
