@@ -1,3 +1,4 @@
+import { OUTRO_SEC } from "../scene";
 import type { Mix } from "../schema/mix";
 import type { BeatMap } from "../schema/song";
 import { TIERS, type Tier } from "../tiers";
@@ -12,6 +13,8 @@ export interface SongStretch {
 /** A drop hits hardest after a little anticipation: this share of the mix. */
 const DROP_PLACE = 0.25;
 const LONGEST_WAIT_SEC = 16;
+/** The song goes on under the outro, if any of it is left. */
+const SILENT_OUTRO_COST = 0.3;
 
 export const mixLengthSec = ({ song, project }: Mix, tier: Tier): number =>
   Math.min(
@@ -34,10 +37,16 @@ export function songStretch(
   const lengthSec = mixLengthSec(mix, tier);
   const spareSec = (mix.song?.durationSec ?? 0) - lengthSec;
   const starts = possibleStarts(beatMap, spareSec);
+  const lastWithOutro = spareSec - (TIERS[tier].hasOutro ? OUTRO_SEC : 0);
   const chosen = mix.project.songStartSec;
   const startSec =
     chosen === null
-      ? bestOf(starts, (start, bar) => appeal(beatMap, bar, start, lengthSec))
+      ? bestOf(
+          starts,
+          (start, bar) =>
+            appeal(beatMap, bar, start, lengthSec) -
+            (start > lastWithOutro ? SILENT_OUTRO_COST : 0),
+        )
       : starts[nearest(starts, chosen)]!;
   return { startSec, lengthSec };
 }
@@ -56,12 +65,14 @@ function appeal(
     energy += ((barEnergy[i] ?? 0) * (barEnd - downbeats[i]!)) / lengthSec;
   }
   const idealWait = Math.min(DROP_PLACE * lengthSec, LONGEST_WAIT_SEC);
+  // Any drop is worth more than all the energy, and a well placed one double.
   const drops = sections
     .filter(({ kind }) => kind === "drop")
     .map(({ start }) => start - startSec)
     .filter((wait) => wait >= 0 && wait < lengthSec)
-    .map((wait) => 2 - (1.5 * Math.abs(wait - idealWait)) / lengthSec ** 0.7);
-  const drop = Math.max(0, ...drops.map((worth) => Math.max(worth, 1)));
+    .map((wait) => 2 - Math.min(1, Math.abs(wait - idealWait) / idealWait));
+  const drop = Math.max(0, ...drops);
+  // Among equals, it starts where the music lifts, or a phrase opens.
   const rise = (barEnergy[bar] ?? 0) - (barEnergy[bar - 1] ?? 0);
   const opensPhrase = phraseBar(downbeats, sections, bar) % 4 === 0;
   return energy + drop + 0.05 * Math.min(rise, 0.3) + (opensPhrase ? 0.02 : 0);

@@ -97,6 +97,15 @@ describe("the stretch of the song", () => {
     expect(startOf(mixOf({ songStartSec: 59 }))).toBe(40);
   });
 
+  test("leaves some song for the free tier's outro", () => {
+    const beatMap = beatMapOf(steadyBeats(120, 60));
+    beatMap.barEnergy.fill(0.9, 20);
+    expect(startOf(mixOf({ beatMap }))).toBe(40);
+    expect(planned(mixOf({ beatMap }), {}, "free").plannedSongStartSec).toBe(
+      38,
+    );
+  });
+
   test("is 20 s at most on the free tier", () => {
     const { cuts } = planned(mixOf({ exportLengthSec: 60 }), {}, "free");
     expect(cuts.at(-1)!.endSec).toBe(20);
