@@ -12,6 +12,7 @@ import { StageSurface } from "./components/Stage/StageSurface";
 import { UpgradeSheet } from "./components/upgrade/UpgradeSheet";
 import { AppStack } from "./navigation/AppStack";
 import { launch } from "./store/launch";
+import "./theme/animationDriver";
 import { APP_FONTS } from "./theme/appFonts";
 import { colours } from "./theme/colours";
 import { navigationTheme, paperTheme } from "./theme/theme";

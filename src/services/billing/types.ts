@@ -14,7 +14,7 @@ export interface Entitlement {
   verifiedAt: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { outcome: "bought"; entitlement: Entitlement }
   | { outcome: "cancelled" | "pending" };
 

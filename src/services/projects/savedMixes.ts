@@ -16,7 +16,7 @@ export const saveMix = (mix: Mix): Promise<void> =>
 export const removeMix = (id: string): Promise<void> =>
   documents.remove(PREFIX + id);
 
-export async function loadMix(id: string): Promise<Mix> {
+async function loadMix(id: string): Promise<Mix> {
   const text = await documents.read(PREFIX + id);
   if (text === null)
     throw new Fault("missing", "This project is no longer there.");
