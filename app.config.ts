@@ -1,10 +1,6 @@
-// Expo compiles only this file; tsx compiles what it imports.
+// Expo compiles only this file; tsx compiles the plugins.
 import "tsx/cjs";
-import type { ConfigContext, ExpoConfig } from "expo/config";
-import { withPlugins } from "expo/config-plugins";
-import { withNewMixShortcuts } from "./plugins/withNewMixShortcuts";
-import { withOfflineRelease } from "./plugins/withOfflineRelease";
-import { withPlayLicenceKey } from "./plugins/withPlayLicenceKey";
+import type { ExpoConfig } from "expo/config";
 
 const APP_ID = "app.beatcut";
 const BACKGROUND = "#0f0f1a";
@@ -40,6 +36,9 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
+    "./plugins/withNewMixShortcuts.ts",
+    "./plugins/withOfflineRelease.ts",
+    "./plugins/withPlayLicenceKey.ts",
     // Media3 tone-maps HDR from Android 10 on.
     ["expo-build-properties", { android: { minSdkVersion: 29 } }],
     [
@@ -62,9 +61,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default ({ config: base }: ConfigContext): ExpoConfig =>
-  withPlugins({ ...base, ...config }, [
-    withNewMixShortcuts,
-    withOfflineRelease,
-    withPlayLicenceKey,
-  ]);
+export default config;

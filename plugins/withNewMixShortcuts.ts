@@ -68,7 +68,7 @@ const QUICK_ACTION = {
 };
 
 /** Every way to start a mix from outside the app ends in one link. */
-export const withNewMixShortcuts: ConfigPlugin = (config) =>
+const withNewMixShortcuts: ConfigPlugin = (config) =>
   withPlugins(config, [
     withShortcutsFile,
     withShortcutTitle,
@@ -76,3 +76,5 @@ export const withNewMixShortcuts: ConfigPlugin = (config) =>
     withSiriIntent,
     ["expo-quick-actions", { iosActions: [QUICK_ACTION] }],
   ]);
+
+export default withNewMixShortcuts;

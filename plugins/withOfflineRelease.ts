@@ -10,8 +10,10 @@ const MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/an
  * A release build's manifest outranks those of the app and its libraries.
  * Development builds keep the network, to reach the bundler.
  */
-export const withOfflineRelease: ConfigPlugin = (config) =>
+const withOfflineRelease: ConfigPlugin = (config) =>
   withAndroidFile(config, {
     path: "release/AndroidManifest.xml",
     text: MANIFEST,
   });
+
+export default withOfflineRelease;

@@ -8,7 +8,7 @@ const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
   AndroidConfig.Manifest;
 
 /** Without the key, the billing module reports the store as unreachable. */
-export const withPlayLicenceKey: ConfigPlugin = (config) =>
+const withPlayLicenceKey: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const key = process.env.PLAY_LICENCE_KEY;
     if (key)
@@ -19,3 +19,5 @@ export const withPlayLicenceKey: ConfigPlugin = (config) =>
       );
     return mod;
   });
+
+export default withPlayLicenceKey;
