@@ -3,6 +3,7 @@ import type { Size } from "@/mix/geometry";
 import type { Scene } from "@/mix/scene";
 import { graphics } from "../device/graphics";
 import { nextTask } from "../jobs/waiting";
+import { Film } from "./film";
 import { Context } from "./gl/context";
 import { typicalFrames } from "./rehearsal";
 import { Studio } from "./studio";
@@ -16,6 +17,7 @@ export class Compositor {
   onRestored: () => void = () => {};
   private readonly context: Context;
   private readonly route: Route = graphics().isSoftware ? "planes" : "direct";
+  private readonly skipsCanvas: boolean;
   private studio: Studio | null = null;
   private size: Size;
 
@@ -29,10 +31,7 @@ export class Compositor {
       this.onRestored();
     });
     this.size = { width: canvas.width, height: canvas.height };
-  }
-
-  private get skipsCanvas(): boolean {
-    return this.purpose === "file" && this.route === "planes";
+    this.skipsCanvas = purpose === "file" && Film.suits(this.context.gl);
   }
 
   resize({ width, height }: Size): void {

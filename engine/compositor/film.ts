@@ -19,6 +19,17 @@ export class Film {
     this.plate = new Plate(gl);
   }
 
+  /**
+   * Also on a GPU, since Chromium would encode a canvas as full-range sRGB.
+   * WebKit encodes its canvas as BT.709 by itself.
+   */
+  static suits(gl: WebGL2RenderingContext): boolean {
+    if (navigator.vendor.startsWith("Apple")) return false;
+    const trial = new Plate(gl);
+    trial.sheets({ width: 2, height: 2 });
+    return trial.luma.isReadable && trial.chroma.isReadable;
+  }
+
   /** `blends` tells whether anything will be laid over the picture. */
   sheets(size: Size, blends: boolean): Sheet[] {
     this.size = size;

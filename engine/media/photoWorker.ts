@@ -1,8 +1,8 @@
 import pLimit from "p-limit";
 
 /** Scaling a large photo would hold up the preview for several frames. */
-const SCRIPT = `onmessage = ({ data: [bytes, options] }) =>
-  createImageBitmap(new Blob([bytes]), options).then(
+const SCRIPT = `onmessage = ({ data: [blob, options] }) =>
+  createImageBitmap(blob, options).then(
     (bitmap) => postMessage(bitmap, [bitmap]),
     () => postMessage(null),
   );`;
@@ -22,14 +22,15 @@ export function bitmapOf(
   options: ImageBitmapOptions,
 ): Promise<ImageBitmap | null> {
   return turns(async () => {
-    const bytes = await read();
+    const blob = new Blob([await read()]);
     const worker = idle.pop() ?? new Worker(url);
     const { data } = await new Promise<MessageEvent>((resolve, reject) => {
       worker.onmessage = resolve;
       worker.onerror = worker.onmessageerror = reject;
-      worker.postMessage([bytes, options], [bytes]);
+      worker.postMessage([blob, options]);
     });
     idle.push(worker);
-    return data;
+    // In WebKit, the worker of a `file:` page can read no blob.
+    return data ?? createImageBitmap(blob, options).catch(() => null);
   });
 }

@@ -71,6 +71,13 @@ export class Surface {
     gl.framebufferTexture2D(GL.FRAMEBUFFER, GL.COLOR_ATTACHMENT0, GL.TEXTURE_2D, this.texture, 0);
   }
 
+  /** Only four channels can be read on every GPU. */
+  get isReadable(): boolean {
+    this.bind();
+    const offered = this.gl.getParameter(GL.IMPLEMENTATION_COLOR_READ_FORMAT);
+    return offered === FORMATS[this.shape.channels].given;
+  }
+
   readInto(bytes: Uint8Array): void {
     const { width, height, channels } = this.shape;
     const { given } = FORMATS[channels];
