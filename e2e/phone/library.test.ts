@@ -104,6 +104,20 @@ if (process.env.EXPO_OS === "ios") {
     expect(await library.locate(id)).toBe("device");
   });
 
+  test("one caller's cancel does not fail another's copy", async () => {
+    const id = gallery.add(FILE, "video");
+    const stop = new AbortController();
+    const opening = [
+      library.open(id, { signal: stop.signal }),
+      library.open(id),
+    ];
+    stop.abort();
+    expect(await Promise.allSettled(opening)).toMatchObject([
+      { reason: { code: "cancelled" } },
+      { value: id },
+    ]);
+  });
+
   test("a protected song is refused", async () => {
     gallery.add(FILE, "audio", { isProtected: true });
     const [track] = await songs.listTracks();

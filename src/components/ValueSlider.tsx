@@ -29,7 +29,8 @@ export function ValueSlider(props: ValueSliderProps): ReactElement {
     <View style={styles.row}>
       <Text style={type.quiet}>{props.label}</Text>
       <Slider
-        aria-label={props.label}
+        // On phones, only React Native's own components read `aria-label`.
+        accessibilityLabel={props.label}
         aria-valuemin={props.least}
         aria-valuemax={props.most}
         aria-valuenow={props.value}

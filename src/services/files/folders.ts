@@ -12,6 +12,8 @@ const UNFINISHED = new Directory(Paths.cache, "unfinished");
 export const TEMPORARY = new Directory(Paths.cache, "temporary");
 export const KEPT = new Directory(Paths.document, "kept");
 
+const container = IOS_CONTAINER.exec(KEPT.uri)?.[0];
+
 // What is unfinished at launch belongs to a run that was killed.
 remove(UNFINISHED);
 
@@ -69,7 +71,6 @@ export function explainWriteError(error: unknown): unknown {
 
 /** iOS moves the app's folders at every update, which outdates stored URIs. */
 export function fileAt(storedUri: string): File {
-  const container = IOS_CONTAINER.exec(Paths.document.uri)?.[0];
   return new File(storedUri.replace(IOS_CONTAINER, (old) => container ?? old));
 }
 

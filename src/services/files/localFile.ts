@@ -23,7 +23,9 @@ export async function localFile(
   transfer?: Transfer,
 ): Promise<File> {
   if (!isIosAsset(uri)) return fileAt(uri);
-  const copy = existingCopy(uri) ?? copying.get(uri);
+  // Another caller may cancel its copy, and then this one starts afresh.
+  while (copying.has(uri)) await copying.get(uri)?.catch(() => {});
+  const copy = existingCopy(uri);
   if (copy) return copy;
   const pending = copyAsset(uri, transfer).finally(() => copying.delete(uri));
   copying.set(uri, pending);
