@@ -10,6 +10,8 @@ interface Load {
 export interface Budget {
   wantedSec: number;
   stretchSec: number;
+  /** How much may be read in search of footage that is not black or blurred. */
+  searchSec: number;
 }
 
 /** Rough seconds of one processor core, or of a phone's bridge. */
@@ -21,6 +23,8 @@ const [LEAST_CHOICE, MOST_CHOICE] = [0.3, 6];
 /** Three glances tell motion and shake; the longest holds a four-beat shot. */
 const [SHORTEST_STRETCH_SEC, LONGEST_STRETCH_SEC] = [0.33, 2.6];
 const FEWEST_STRETCHES = 3;
+/** The work that one clip's search may always spend. */
+const SEARCH_WORK = 1;
 
 /**
  * For a clip that will fill `shareSec` of the mix. Heavy footage gets short
@@ -37,6 +41,7 @@ export function budgetFor(shareSec: number, load: Load): Budget {
   const stretchSec = Math.min(choice / 2, wantedSec / FEWEST_STRETCHES);
   return {
     wantedSec,
+    searchSec: Math.max(1.5 * wantedSec, Math.min(30, SEARCH_WORK / cost)),
     stretchSec: clamp(stretchSec, SHORTEST_STRETCH_SEC, LONGEST_STRETCH_SEC),
   };
 }

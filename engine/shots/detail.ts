@@ -1,32 +1,36 @@
 import type { Glance } from "./glance";
-import { emptyGrid, halve, slopes, type Grid } from "./grid";
+import { halve, meanOf, type Grid } from "./grid";
 
 /** Colour channels span far fewer levels than light does. */
 export const TINT_WEIGHT = 2;
-/** Steeper edges count no more, so one hard line cannot outweigh a face. */
-const FULL_DETAIL_LEVELS = 12;
+/** Less than this is noise, even if nothing stands out more. */
+const FAINT_LEVELS = 12;
 
 /**
- * From 0 to 1, at the size of the tints: detail that stands out from the
+ * From 0 to 1, at the size of the tints: how far each cell stands out from the
  * scenery. Scenery is whatever can be reached from the border without crossing
  * much of an edge, so busy foliage counts less than the person before it.
  */
-export function standoutDetail({ light, tints }: Glance): Grid {
-  const apart = [halve(light), ...tints].map(barrierFromBorder);
-  const edges = halve(slopes(light));
-  const detail = emptyGrid(edges);
-  let most = FULL_DETAIL_LEVELS;
-  for (let at = 0; at < detail.values.length; at++) {
-    const standout =
-      apart[0]![at]! + TINT_WEIGHT * (apart[1]![at]! + apart[2]![at]!);
-    const texture = Math.min(1, edges.values[at]! / FULL_DETAIL_LEVELS);
-    detail.values[at] = standout * (0.5 + 0.5 * texture);
-    most = Math.max(most, detail.values[at]!);
-  }
-  detail.values.forEach(
-    (value, at) => (detail.values[at] = (value / most) ** 2),
+export function standoutOf({ light, tints }: Glance): Grid {
+  const [blue, red] = [
+    barrierFromBorder(tints[0]),
+    barrierFromBorder(tints[1]),
+  ];
+  const levels = barrierFromBorder(halve(light)).map(
+    (level, at) => level + TINT_WEIGHT * (blue[at]! + red[at]!),
   );
-  return detail;
+  const most = levels.reduce((a, b) => Math.max(a, b), FAINT_LEVELS);
+  return { ...tints[0], values: levels.map((level) => level / most) };
+}
+
+/** What both stands out and is in focus, from 0 to 1. */
+export function detailOf(standout: Grid, grain: Grid): Grid {
+  const fullGrain = 2 * meanOf(grain.values) + 1;
+  const values = standout.values.map((level, at) => {
+    const focus = Math.min(1, grain.values[at]! / fullGrain);
+    return (level * (0.4 + 0.6 * focus)) ** 2;
+  });
+  return { ...standout, values };
 }
 
 /** For each cell, the narrowest range of levels on any path to the border. */

@@ -15,6 +15,8 @@ export interface Glance {
   light: Grid;
   /** Two colour channels, at half the size of `light`. */
   tints: [Grid, Grid];
+  /** Detail finer than a cell, which only what is in focus has; as `tints`. */
+  grain: Grid;
   /** From 0 (blurred or blank) to 1. */
   sharpness: number;
 }
@@ -42,6 +44,7 @@ export function glanceAt(light: Plane, tints: [Plane, Plane]): Glance {
       shrink(tints[0], { width, height }),
       shrink(tints[1], { width, height }),
     ],
+    grain: grainOf(light, { width, height }),
     sharpness: sharpnessOf(light),
   };
 }
@@ -61,6 +64,30 @@ function shrink(plane: Plane, size: Size): Grid {
           bytes[row + columns[i + 1]!]! +
           bytes[row + columns[i + 2]!]!) /
         (TAPS * TAPS);
+  }
+  return grid;
+}
+
+function grainOf(plane: Plane, size: Size): Grid {
+  const { bytes, offset, width, height, stride, step } = plane;
+  const grid = emptyGrid(size);
+  const pixels = Math.ceil(Math.max(width, height) / SHARPNESS_SIDE);
+  const [across, down] = [pixels * step, pixels * stride];
+  const columns = taps(size.width, width - 2 * pixels, step);
+  const rows = taps(size.height, height - 2 * pixels, stride);
+  for (let tap = 0; tap < rows.length; tap++) {
+    const row = offset + rows[tap]! + across + down;
+    const first = Math.floor(tap / TAPS) * size.width;
+    for (let i = 0; i < columns.length; i++) {
+      const at = row + columns[i]!;
+      const around =
+        bytes[at - across]! +
+        bytes[at + across]! +
+        bytes[at - down]! +
+        bytes[at + down]!;
+      grid.values[first + Math.floor(i / TAPS)]! +=
+        Math.abs(bytes[at]! - around / 4) / (TAPS * TAPS);
+    }
   }
   return grid;
 }

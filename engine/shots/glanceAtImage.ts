@@ -14,10 +14,12 @@ export class FrameReader {
     if (this.bytes.length < frame.allocationSize())
       this.bytes = new Uint8Array(frame.allocationSize());
     const { bytes } = this;
-    const [light, blue, red] = await frame.copyTo(bytes);
+    const [light, blue, red] = await frame.copyTo(bytes).catch(() => []);
+    // A hardware decoder's frames cannot always be copied.
+    if (!light) return glanceAtImage(frame, { width, height });
     const step = red ? 1 : 2;
     const tint = { bytes, width: width >> 1, height: height >> 1, step };
-    return glanceAt({ bytes, width, height, step: 1, ...light! }, [
+    return glanceAt({ bytes, width, height, step: 1, ...light }, [
       { ...tint, ...blue! },
       { ...tint, ...(red ?? { ...blue!, offset: blue!.offset + 1 }) },
     ]);

@@ -15,6 +15,8 @@ export interface Orientation {
 const JOLT = 0.8;
 /** How far under its clip's usual sharpness a picture is still fine, and blurred. */
 const [SHARPNESS_SLACK, BLUR_DROP] = [0.1, 0.38];
+/** Shares of the picture: a leap, beyond what a subject covers in a second. */
+const [LEAP, FASTEST_SUBJECT] = [0.12, 0.5];
 /** The share of the picture in motion, and the camera speed, that feel lively. */
 const [LIVELY_SHARE, LIVELY_PAN] = [0.06, 0.6];
 
@@ -37,7 +39,7 @@ export function momentsOf(
         liveliness: livelinessAt(shot, i, x.certainty),
         ...upright(x.at, y.at, orientation),
         certainty: (x.certainty + y.certainty) / 2,
-        opensShot: i === 0 && followsEdit,
+        opensShot: i === 0 ? followsEdit : leaps(shot, xs, i),
       };
     });
   });
@@ -66,6 +68,13 @@ function qualityAt(
   );
   const steadiness = 1 - 0.6 * clamp(jolt / JOLT, 0, 1) ** 2;
   return exposure * (0.1 + 0.9 * focus) * steadiness;
+}
+
+/** A crop that followed such a leap would pan over nothing between two subjects. */
+function leaps(shot: Reading[], places: Place[], index: number): boolean {
+  const seconds = shot[index]!.t - shot[index - 1]!.t;
+  const distance = Math.abs(places[index]!.at - places[index - 1]!.at);
+  return distance > LEAP + FASTEST_SUBJECT * seconds;
 }
 
 /** A subject at the very edge of the picture is likely to be cut off. */

@@ -1,6 +1,6 @@
 import { clamp } from "@/mix/math";
 import { changeBetween } from "./change";
-import { standoutDetail } from "./detail";
+import { detailOf, standoutOf } from "./detail";
 import type { Glance } from "./glance";
 import { meanOf, type Grid } from "./grid";
 import { paletteOf } from "./palette";
@@ -35,12 +35,12 @@ export interface TimedGlance extends Glance {
 }
 
 export function readGlance(now: TimedGlance, before?: TimedGlance): Reading {
-  const detail = standoutDetail(now);
+  const standout = standoutOf(now);
   const reading = {
     t: now.t,
     exposure: exposureOf(now.light),
     sharpness: now.sharpness,
-    detail: profilesOf(detail),
+    detail: profilesOf(detailOf(standout, now.grain)),
     palette: paletteOf(now),
   };
   if (before?.light.values.length !== now.light.values.length) return reading;
@@ -48,7 +48,7 @@ export function readGlance(now: TimedGlance, before?: TimedGlance): Reading {
   const moved = meanOf(motion.values);
   // Near scenery slips past a moving camera too, but it seldom stands out.
   motion.values.forEach((value, at) => {
-    motion.values[at] = value * (0.2 + Math.sqrt(detail.values[at]!));
+    motion.values[at] = value * (0.2 + standout.values[at]!);
   });
   const seconds = now.t - before.t;
   const pan = { x: camera[0]! / seconds, y: camera[3]! / seconds };

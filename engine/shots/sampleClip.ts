@@ -20,9 +20,6 @@ interface Stretch {
   nextKey: number;
 }
 
-/** In search of footage that is not black or blurred, this much more is seen. */
-const MOST_SEARCH = 3;
-const LEAST_SEARCH_SEC = 12;
 /** With key frames this close, another place is tried sooner than reading on. */
 const CLOSE_KEYS_SEC = 2.5;
 const GOLDEN = 0.618034;
@@ -42,7 +39,7 @@ export async function sampleClip(
   const stretches = isWhole
     ? [{ key: 0, goalSec: Infinity, mostSec: Infinity, nextKey: Infinity }]
     : await stretchesToTry(footage, budget);
-  const searchSec = Math.max(LEAST_SEARCH_SEC, MOST_SEARCH * wantedSec);
+  const { searchSec } = budget;
   const readings: Reading[] = [];
   let [goodSec, spentSec] = [0, 0];
   for (const { key, goalSec, mostSec, nextKey } of stretches) {

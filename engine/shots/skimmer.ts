@@ -15,6 +15,9 @@ export class Skimmer {
   private readonly reader = new FrameReader();
   private frames: VideoFrame[] = [];
   private failure: unknown = null;
+  /** Added to the track's timestamps, as WebKit drops frames before zero. */
+  private shiftSec = 0;
+  /** The source second from which the next frame is wanted. */
   private dueSec = 0;
   private wake = (): void => {};
   private readonly decoder = new VideoDecoder({
@@ -40,8 +43,10 @@ export class Skimmer {
   ): AsyncGenerator<TimedGlance, void> {
     const { decoder } = this;
     if (decoder.state === "unconfigured") decoder.configure(this.config);
-    this.dueSec = Math.max(key.timestamp, this.clip.originSec) - 0.001;
-    const packets = this.neededPackets(key, this.dueSec + seconds);
+    const startSec = Math.max(key.timestamp, this.clip.originSec) - 0.001;
+    this.shiftSec = Math.max(0, -key.timestamp);
+    this.dueSec = startSec - this.clip.originSec;
+    const packets = this.neededPackets(key, startSec + seconds);
     let [isFed, isDone] = [false, false];
     const finish = (): void => {
       isDone = true;
@@ -72,10 +77,15 @@ export class Skimmer {
   }
 
   private receive(frame: VideoFrame): void {
-    if (frame.timestamp / 1e6 < this.dueSec) return frame.close();
-    this.dueSec = frame.timestamp / 1e6 + GLANCE_STEP_SEC;
+    const t = this.sourceSecOf(frame);
+    if (t < this.dueSec) return frame.close();
+    this.dueSec = t + GLANCE_STEP_SEC;
     this.frames.push(frame);
     this.wake();
+  }
+
+  private sourceSecOf(frame: VideoFrame): number {
+    return frame.timestamp / 1e6 - this.shiftSec - this.clip.originSec;
   }
 
   private async *neededPackets(
@@ -90,7 +100,8 @@ export class Skimmer {
     ) {
       // Pictures that show before the key lean on ones that were not decoded.
       if (packet.timestamp < key.timestamp) continue;
-      if (!lengthBytes || !isDisposable(packet.data, lengthBytes)) yield packet;
+      if (!lengthBytes || !isDisposable(packet.data, lengthBytes))
+        yield packet.clone({ timestamp: packet.timestamp + this.shiftSec });
       if (packet.timestamp >= endSec) return;
     }
   }
@@ -98,7 +109,7 @@ export class Skimmer {
   private async readFrame(): Promise<TimedGlance> {
     const frame = this.frames.shift()!;
     try {
-      const t = Math.max(0, frame.timestamp / 1e6 - this.clip.originSec);
+      const t = Math.max(0, this.sourceSecOf(frame));
       return { t, ...(await this.reader.glanceAt(frame)) };
     } finally {
       frame.close();

@@ -1,3 +1,4 @@
+import { clamp, lerp } from "@/mix/math";
 import { meanOf } from "./grid";
 import type { Reading } from "./reading";
 
@@ -15,8 +16,14 @@ const DETAIL_WEIGHT = 0.35;
 const REACH = 0.17;
 /** People aim at what they film. */
 const CENTRE_BIAS = 0.3;
+/** Below the first share, evidence is too scattered to leave the centre for. */
+const [SCATTERED, GATHERED] = [0.35, 0.7];
 /** What moving across the whole picture between two readings costs. */
-const TRAVEL_COST = 1.2;
+const TRAVEL_COST = 1.8;
+
+/** From -1 to 1. */
+const offCentre = (cell: number, cells: number): number =>
+  (2 * cell + 1) / cells - 1;
 
 /**
  * Where the subject is in each reading of one shot. With two subjects it stays
@@ -26,15 +33,24 @@ export function followSubject(shot: Reading[], axis: "x" | "y"): Place[] {
   const evidence = shot.map((_, index) => evidenceAt(shot, index, axis));
   const cells = evidence[0]!.length;
   const appeal = evidence.map((profile) =>
-    profile.map((_, cell) => {
-      const offCentre = (2 * (cell + 0.5)) / cells - 1;
-      return gather(profile, cell).mass * (1 - CENTRE_BIAS * offCentre ** 2);
-    }),
+    profile.map(
+      (_, cell) =>
+        gather(profile, cell).mass *
+        (1 - CENTRE_BIAS * offCentre(cell, cells) ** 2),
+    ),
   );
   return bestPath(appeal).map((cell, index) => {
     const profile = evidence[index]!;
     const { mass, centre } = gather(profile, gather(profile, cell).centre);
-    return { at: (centre + 0.5) / cells, certainty: mass };
+    const total = meanOf(profile) * cells + 1e-6;
+    const gathered = clamp(
+      (mass / total - SCATTERED) / (GATHERED - SCATTERED),
+      0,
+      1,
+    );
+    // Only motion brings the total past 0.3, and motion is always followed.
+    const trust = Math.max(gathered, clamp(4 * (total - 0.3), 0, 1));
+    return { at: lerp(0.5, (centre + 0.5) / cells, trust), certainty: mass };
   });
 }
 
@@ -101,7 +117,7 @@ function bestPath(appeal: Float32Array[]): number[] {
       let best = -Infinity;
       for (let other = 0; other < cells; other++) {
         const travel = Math.abs(cell - other) / cells;
-        const total = before[other]! - TRAVEL_COST * travel * (1 + 4 * travel);
+        const total = before[other]! - TRAVEL_COST * travel;
         if (total <= best) continue;
         best = total;
         from[cell] = other;

@@ -8,12 +8,13 @@ import { blame } from "../media/faults";
 import type { Job } from "../media/job";
 import { decodePhoto } from "../media/photo";
 import type { FileId } from "../protocol";
+import { SHARPNESS_SIDE } from "./glance";
 import { glanceAtImage } from "./glanceAtImage";
 import { momentsOf } from "./moments";
 import { readGlance } from "./reading";
 import { surveyClip } from "./surveyClip";
 
-const PHOTO_ROOM = { width: 240, height: 240 };
+const PHOTO_ROOM = { width: SHARPNESS_SIDE, height: SHARPNESS_SIDE };
 /** A clip is looked at again once the mix wants this many times more of it. */
 const OUTGROWN = 1.6;
 

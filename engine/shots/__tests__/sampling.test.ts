@@ -27,7 +27,7 @@ async function timesSeen({
   };
   const readings = await sampleClip(
     footage,
-    { wantedSec, stretchSec: Math.min(2.5, wantedSec / 3) },
+    { wantedSec, searchSec: 30, stretchSec: Math.min(2.5, wantedSec / 3) },
     async () => {},
   );
   return readings.map(({ t }) => t);
@@ -73,7 +73,9 @@ test("heavier footage is seen less, and any in step with the mix", () => {
   const light = { pixelsASecond: 1280 * 720 * 24, bytesASecond: 2.5e5 };
   const heavy = { pixelsASecond: 3840 * 2160 * 60, bytesASecond: 7e6 };
   expect(budgetFor(10, light).wantedSec).toBeGreaterThan(30);
-  expect(budgetFor(10, heavy).wantedSec).toBeLessThan(10);
+  expect(budgetFor(10, heavy).searchSec * heavy.bytesASecond).toBeLessThan(
+    35e6,
+  );
   expect(budgetFor(20, light).wantedSec).toBe(
     2 * budgetFor(10, light).wantedSec,
   );

@@ -5,8 +5,9 @@ import { average, bestOf } from "./lists";
 import { covers, type Dealer } from "./shots";
 import type { Slot } from "./slots";
 
-/** In a strict timeline a photo asks for as much time as a clip this long. */
-const PHOTO_SEC = 2;
+/** In a strict timeline a photo asks for this part of the time of a clip. */
+const PHOTO_SHARE = 0.6;
+const LONGEST_PHOTO_SEC = 4;
 /** The opening shot has to catch the eye, whatever the music does. */
 const OPENING_DRIVE = 0.8;
 
@@ -17,7 +18,9 @@ export function strictDealer(items: MediaItem[], slots: Slot[]): Dealer {
     return () => items[Math.min(dealt++, items.length - 1)]!;
   const fairSec = toSeconds(slots.at(-1)!.frames.at(-1)!) / items.length;
   const shares = items.map((item) =>
-    Math.min(fairSec, item.kind === "photo" ? PHOTO_SEC : item.durationSec),
+    item.kind === "photo"
+      ? PHOTO_SHARE * Math.min(fairSec, LONGEST_PHOTO_SEC)
+      : Math.min(fairSec, item.durationSec),
   );
   const total = average(shares) * shares.length || 1;
   let [run, due] = [0, shares[0]! / total];

@@ -11,7 +11,7 @@ export interface Moment {
   y: number;
   /** How far `x` and `y` can be trusted, from 0 to 1. */
   certainty: number;
-  /** The footage has a cut of its own since the moment before. */
+  /** Since the moment before, the footage has a cut of its own or a new subject. */
   opensShot: boolean;
 }
 
