@@ -14,12 +14,15 @@ import { newSeed, useMixStore } from "./mixStore";
 interface PlanningState {
   /** The latest study, and the `subjectOf` the mix that it was made for. */
   study: (Study & { subject: string }) | null;
+  /** The engine is at work, as for the first Shuffle after a restart. */
+  isStudying: boolean;
   /** Why the latest `recut` failed. */
   problem: string | null;
 }
 
 export const usePlanningStore = create<PlanningState>(() => ({
   study: null,
+  isStudying: false,
   problem: null,
 }));
 
@@ -44,7 +47,10 @@ async function editWithStudy(
   const { study } = usePlanningStore.getState();
   if (study?.subject === subject) return edit(() => cut(mix, study, tier));
 
-  const fresh = await studyMix(engine, mix, tier, transfer);
+  usePlanningStore.setState({ isStudying: true });
+  const fresh = await studyMix(engine, mix, tier, transfer).finally(() =>
+    usePlanningStore.setState({ isStudying: false }),
+  );
   if (useMixStore.getState().mix.project.id !== mix.project.id)
     throw new Fault("cancelled", "Cancelled.");
   usePlanningStore.setState({ study: { ...fresh, subject } });
@@ -53,8 +59,12 @@ async function editWithStudy(
 }
 
 /** Cuts the open mix anew, as its settings now stand. */
-export const replan = (transfer?: Transfer): Promise<void> =>
-  editWithStudy(plannedMix, {}, transfer);
+export function replan(transfer?: Transfer): Promise<void> {
+  // What was skipped gets another chance.
+  if (usePlanningStore.getState().study?.skipped.length)
+    usePlanningStore.setState({ study: null });
+  return editWithStudy(plannedMix, {}, transfer);
+}
 
 /** Keeps every cut, and aims its crop anew for the present format. */
 export const reframe = (transfer?: Transfer): Promise<void> =>

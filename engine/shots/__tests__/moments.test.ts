@@ -131,6 +131,17 @@ test("an edit between like scenes opens a shot", () => {
   ).toEqual([2]);
 });
 
+test("a new subject far from the old opens a shot", () => {
+  const moments = film(4, (t) => {
+    const [left, right] = [Math.min(t, 2), Math.max(0, t - 2)].map(
+      (moved) => 0.1 + 0.15 * moved,
+    );
+    return withSubject(withSubject(scenery, 0.2, left), 0.8, right);
+  });
+  const opening = moments.filter(({ opensShot }) => opensShot);
+  expect(opening.map(({ t }) => Math.round(t))).toEqual([2]);
+});
+
 test("a moving subject is livelier than a still one", () => {
   const moments = film(4, (t) =>
     withSubject(scenery, 0.2 + 0.3 * Math.max(0, t - 2)),

@@ -17,14 +17,15 @@ export function PlanNotices(): ReactElement | null {
       beatMap,
     })),
   );
-  const { study, problem } = usePlanningStore();
+  const { study, problem, isStudying } = usePlanningStore();
   const [dismissed, setDismissed] = useState<string[]>([]);
   const notes = planNotes(plan, study?.skipped ?? [], useTier()).filter(
     ({ topic }) => !dismissed.includes(topic),
   );
-  if (notes.length === 0 && !problem) return null;
+  if (notes.length === 0 && !problem && !isStudying) return null;
   return (
     <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
+      {isStudying && <Notice tone="info" text="Finding the best moments…" />}
       {problem && (
         <Notice
           tone="error"
