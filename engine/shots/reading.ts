@@ -6,7 +6,7 @@ import { meanOf, type Grid } from "./grid";
 import { paletteOf } from "./palette";
 
 /** Something summed down each column, and along each row. */
-export interface Profiles {
+interface Profiles {
   x: Float32Array;
   y: Float32Array;
 }

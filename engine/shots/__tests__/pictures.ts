@@ -30,11 +30,14 @@ export const haze: Paint = (x, y) =>
 export const scenery: Paint = (x, y) =>
   haze(x, y) + 50 * (noise(Math.floor(x * 25), Math.floor(y * 25)) - 0.5);
 
+export const SUBJECT_RADIUS = 0.06;
+
 /** A chequered square before that background. */
 export const withSubject =
   (background: Paint, atX: number, atY = 0.28): Paint =>
   (x, y) => {
     const [dx, dy] = [x - atX, y - atY];
-    if (Math.max(Math.abs(dx), Math.abs(dy)) > 0.06) return background(x, y);
+    if (Math.max(Math.abs(dx), Math.abs(dy)) > SUBJECT_RADIUS)
+      return background(x, y);
     return dx * dy > 0 ? 235 : 30;
   };
