@@ -44,7 +44,7 @@ export async function pickSongFile(page: Page, file: Files) {
 }
 
 /** In Options: taps choices by name, such as "720p" or "Strict timeline". */
-async function setOptions(page: Page, names: string[]) {
+export async function setOptions(page: Page, names: string[]) {
   for (const name of names) {
     const named = { name, exact: true };
     await page

@@ -32,9 +32,14 @@ export function LookPickers({
   const project = useMixStore((state) => state.mix.project);
   const editProject = useMixStore((state) => state.editProject);
   const effect = entryOf(CATALOG.effects, project.globalEffectId);
+  const pack = entryOf(CATALOG.overlayPacks, project.overlayPackId);
   const rows = (
     <>
-      <LookRow caption="Filter" compact={compact}>
+      <LookRow
+        caption="Filter"
+        chosen={entryOf(CATALOG.filters, project.globalFilterId)?.name}
+        compact={compact}
+      >
         <Choice
           label="Filter"
           options={FILTERS}
@@ -43,7 +48,11 @@ export function LookPickers({
           onChange={chooseGlobalFilter}
         />
       </LookRow>
-      <LookRow caption="Effect" compact={compact}>
+      <LookRow
+        caption="Effect"
+        chosen={effect?.name ?? "None"}
+        compact={compact}
+      >
         <Choice
           label="Effect"
           options={EFFECTS}
@@ -65,7 +74,11 @@ export function LookPickers({
           />
         </View>
       )}
-      <LookRow caption="Transitions" compact={compact}>
+      <LookRow
+        caption="Transitions"
+        chosen={`${project.transitionIds.length} chosen`}
+        compact={compact}
+      >
         {!compact && (
           <Text style={type.quiet}>
             Pick any number. With Cut on, the others play where the music turns.
@@ -73,7 +86,11 @@ export function LookPickers({
         )}
         <TransitionChips scrolls={compact} />
       </LookRow>
-      <LookRow caption="Overlay" compact={compact}>
+      <LookRow
+        caption="Overlay"
+        chosen={pack?.theme ?? "None"}
+        compact={compact}
+      >
         <Choice
           label="Overlay"
           options={OVERLAYS}

@@ -1,20 +1,32 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { colours } from "@/theme/colours";
 import { space, type } from "@/theme/theme";
 import { Section } from "../Section";
 
 interface LookRowProps {
   caption: string;
+  /** What is chosen, since its chip may be scrolled out of sight. */
+  chosen: string | undefined;
   /** Puts the caption beside the chips, where it would be above them. */
   compact: boolean;
   children: ReactNode;
 }
 
-export function LookRow({ compact, ...row }: LookRowProps): ReactElement {
+export function LookRow({
+  compact,
+  chosen,
+  ...row
+}: LookRowProps): ReactElement {
   if (!compact) return <Section {...row} />;
   return (
     <View style={styles.row}>
-      <Text style={styles.caption}>{row.caption}</Text>
+      <View style={styles.heading}>
+        <Text style={type.caption}>{row.caption}</Text>
+        <Text numberOfLines={1} style={styles.chosen}>
+          {chosen}
+        </Text>
+      </View>
       <View style={styles.chips}>{row.children}</View>
     </View>
   );
@@ -22,6 +34,7 @@ export function LookRow({ compact, ...row }: LookRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: space.md },
-  caption: { ...type.quiet, minWidth: 80, paddingRight: space.xs },
+  heading: { minWidth: 96, paddingRight: space.sm },
+  chosen: { fontSize: 12, color: colours.accent },
   chips: { flex: 1 },
 });
