@@ -27,9 +27,10 @@ test("looks chosen in Options or under the preview show at once, and Pro ones ar
     song: clickSong(),
     options: ["Noir", "Fade", "Zoom"],
   });
-  await page.screenshot({ path: "/tmp/picture/u0.png" });
   await chip("Doorway, locked").click();
-  await expect(page.getByText(/Doorway transition comes with Pro/)).toBeVisible();
+  await expect(
+    page.getByText(/Doorway transition comes with Pro/),
+  ).toBeVisible();
   await page.keyboard.press("Escape");
   await button(page, "Start").click();
   await waitForPreview(page);
@@ -39,7 +40,6 @@ test("looks chosen in Options or under the preview show at once, and Pro ones ar
   await page.getByRole("tab", { name: "Looks" }).click();
   await setOptions(page, ["Original"]);
   await expect.poll(colourShown).toBe("plain");
-  await page.screenshot({ path: "/tmp/picture/u1.png" });
 
   await setOptions(page, ["Fade"]);
   await expect.poll(colourShown).toBe("mixed");
@@ -53,6 +53,4 @@ test("looks chosen in Options or under the preview show at once, and Pro ones ar
   await expect(strength).toBeHidden();
   await setOptions(page, ["Pixelate"]);
   await expect(strength).toBeVisible();
-  await page.setViewportSize({ width: 360, height: 640 }); await page.waitForTimeout(1500);
-  await page.screenshot({ path: "/tmp/picture/u2.png" });
 });

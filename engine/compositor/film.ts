@@ -15,8 +15,10 @@ export class Film {
   private size: Size = { width: 0, height: 0 };
   private bytes = new Uint8Array();
 
-  constructor(gl: WebGL2RenderingContext) {
+  constructor(private readonly gl: WebGL2RenderingContext) {
     this.plate = new Plate(gl);
+    // Both planes go through one buffer, so that a frame waits only once.
+    gl.bindBuffer(gl.PIXEL_PACK_BUFFER, gl.createBuffer());
   }
 
   /**
@@ -39,11 +41,15 @@ export class Film {
   }
 
   readBack(): void {
-    const pixels = this.size.width * this.size.height;
-    if (this.bytes.length !== 1.5 * pixels)
+    const { gl, plate, size } = this;
+    const pixels = size.width * size.height;
+    if (this.bytes.length !== 1.5 * pixels) {
       this.bytes = new Uint8Array(1.5 * pixels);
-    this.plate.luma.readInto(this.bytes);
-    this.plate.chroma.readInto(this.bytes.subarray(pixels));
+      gl.bufferData(gl.PIXEL_PACK_BUFFER, this.bytes.length, gl.STREAM_COPY);
+    }
+    plate.luma.pack(0);
+    plate.chroma.pack(pixels);
+    gl.getBufferSubData(gl.PIXEL_PACK_BUFFER, 0, this.bytes);
   }
 
   /** A copy of what was last read back. */

@@ -35,11 +35,11 @@ function showTransition(id: string): void {
   void playback.seek(toFrame(cut.startSec - (isPaused() ? 0 : RUN_UP_SEC)));
 }
 
-/** Some effects show only on a beat, so a paused preview goes back to one. */
+/** Some effects show only on a beat, so a paused preview moves to one. */
 export function chooseEffect(globalEffectId: string): void {
   useMixStore.getState().editProject({ globalEffectId });
   const { frame } = usePlaybackStore.getState();
   const beats = useSceneStore.getState().scene?.beats.map(toFrame) ?? [];
-  const beat = beats.findLast((each) => each <= frame);
+  const beat = beats.findLast((each) => each <= frame) ?? beats[0];
   if (isPaused() && beat !== undefined) void playback.seek(beat);
 }

@@ -78,11 +78,12 @@ export class Surface {
     return offered === FORMATS[this.shape.channels].given;
   }
 
-  readInto(bytes: Uint8Array): void {
+  /** Copies its bytes to the bound pixel pack buffer, from `offset` on. */
+  pack(offset: number): void {
     const { width, height, channels } = this.shape;
     const { given } = FORMATS[channels];
     this.bind();
-    this.gl.readPixels(0, 0, width, height, given, GL.UNSIGNED_BYTE, bytes);
+    this.gl.readPixels(0, 0, width, height, given, GL.UNSIGNED_BYTE, offset);
   }
 
   dispose(): void {
