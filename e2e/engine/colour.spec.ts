@@ -92,11 +92,15 @@ for (const [route, force] of Object.entries(ROUTES))
       const error = furthest(bands[2 + index]!.flat(), BANDS.flat());
       expect.soft(error, name).toBeLessThanOrEqual(5);
     });
+    // Given a canvas, Chromium's encoder picks its own range and sRGB's curve.
+    const isCanvas = route === "with whole frames in and out";
     expect(tags).toMatchObject({
       color_space: "bt709",
       color_primaries: "bt709",
-      // From a canvas, the browser's encoder chooses, and may choose sRGB.
-      color_transfer: expect.stringMatching(/^(bt709|iec61966-2-1)$/),
+      color_transfer: expect.stringMatching(
+        isCanvas ? /bt709|iec61966/ : /bt709/,
+      ),
+      ...(!isCanvas && { color_range: "tv" }),
     });
   });
 

@@ -9,7 +9,7 @@ import { typicalFrames } from "./rehearsal";
 import { Studio } from "./studio";
 import type { Picture, Route, Sprite } from "./types";
 
-export type { Picture, Sprite };
+export type { Picture };
 
 /** Draws described frames, for the preview and the export alike. */
 export class Compositor {

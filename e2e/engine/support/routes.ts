@@ -7,7 +7,9 @@ function claimGpu() {
   };
 }
 
+/** Frames cannot be copied in, and the encoder is given the canvas. */
 function hideSamples() {
+  Object.defineProperty(navigator, "vendor", { value: "Apple" });
   VideoFrame.prototype.copyTo = () =>
     Promise.reject(new DOMException("Opaque frame", "NotSupportedError"));
 }
@@ -16,5 +18,5 @@ function hideSamples() {
 export const ROUTES = {
   "without a GPU": undefined,
   "as with a GPU": claimGpu,
-  "when frames cannot be copied": hideSamples,
+  "with whole frames in and out": hideSamples,
 };

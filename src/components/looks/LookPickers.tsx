@@ -6,8 +6,9 @@ import { chooseEffect } from "@/store/looks";
 import { useMixStore } from "@/store/mixStore";
 import { chooseGlobalFilter } from "@/store/overwriteStore";
 import { space, type } from "@/theme/theme";
-import { Choice, type Option } from "../Choice";
+import type { Option } from "../Choice";
 import { ValueSlider } from "../ValueSlider";
+import { LookChoice } from "./LookChoice";
 import { LookRow } from "./LookRow";
 import { TransitionChips } from "./TransitionChips";
 
@@ -32,35 +33,22 @@ export function LookPickers({
   const project = useMixStore((state) => state.mix.project);
   const editProject = useMixStore((state) => state.editProject);
   const effect = entryOf(CATALOG.effects, project.globalEffectId);
-  const pack = entryOf(CATALOG.overlayPacks, project.overlayPackId);
   const rows = (
     <>
-      <LookRow
-        caption="Filter"
-        chosen={entryOf(CATALOG.filters, project.globalFilterId)?.name}
+      <LookChoice
+        label="Filter"
+        options={FILTERS}
+        value={project.globalFilterId}
         compact={compact}
-      >
-        <Choice
-          label="Filter"
-          options={FILTERS}
-          value={project.globalFilterId}
-          scrolls={compact}
-          onChange={chooseGlobalFilter}
-        />
-      </LookRow>
-      <LookRow
-        caption="Effect"
-        chosen={effect?.name ?? "None"}
+        onChange={chooseGlobalFilter}
+      />
+      <LookChoice
+        label="Effect"
+        options={EFFECTS}
+        value={project.globalEffectId}
         compact={compact}
-      >
-        <Choice
-          label="Effect"
-          options={EFFECTS}
-          value={project.globalEffectId}
-          scrolls={compact}
-          onChange={chooseEffect}
-        />
-      </LookRow>
+        onChange={chooseEffect}
+      />
       {effect?.hasStrength && (
         <View style={compact && styles.slider}>
           <ValueSlider
@@ -86,19 +74,13 @@ export function LookPickers({
         )}
         <TransitionChips scrolls={compact} />
       </LookRow>
-      <LookRow
-        caption="Overlay"
-        chosen={pack?.theme ?? "None"}
+      <LookChoice
+        label="Overlay"
+        options={OVERLAYS}
+        value={project.overlayPackId}
         compact={compact}
-      >
-        <Choice
-          label="Overlay"
-          options={OVERLAYS}
-          value={project.overlayPackId}
-          scrolls={compact}
-          onChange={(overlayPackId) => editProject({ overlayPackId })}
-        />
-      </LookRow>
+        onChange={(overlayPackId) => editProject({ overlayPackId })}
+      />
     </>
   );
   if (!compact) return rows;
