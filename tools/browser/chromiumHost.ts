@@ -4,6 +4,8 @@ import { findChromium } from "./findChromium";
 
 const FLAGS = [
   "--enable-unsafe-swiftshader",
+  // Each message reaches the page as a script, which V8 would otherwise keep.
+  "--js-flags=--no-compilation-cache",
   // What the phones' WebView gets from mediaPlaybackRequiresUserAction.
   "--autoplay-policy=no-user-gesture-required",
 ];
