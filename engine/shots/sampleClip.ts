@@ -74,6 +74,8 @@ async function stretchesToTry(
     keys.add(await keyBefore(((0.5 + i * GOLDEN) % 1) * durationSec));
   const areClose =
     keys.size > Math.min(2 * count, durationSec / CLOSE_KEYS_SEC);
+  // A glimpse of the very start would show only the fumble, so it comes last.
+  if (areClose && keys.delete(0)) keys.add(0);
   const rising = [...keys, durationSec].sort((a, b) => a - b);
   return [...keys].map((key) => {
     const nextKey = rising[rising.indexOf(key) + 1]!;

@@ -6,7 +6,7 @@ const MOST_GUESSES = 200;
 /** Unseen footage ranks below what was seen, and just above a repeat. */
 const DOUBT = 0.27;
 /** A moment still says something of the footage this near to it, in seconds. */
-const NEAR_SEC = 1.2;
+const NEAR_SEC = 0.8;
 /** Unseen footage ranks above black. */
 const LEAST_QUALITY = 0.15;
 
