@@ -175,13 +175,14 @@ test("no font, outline or shadow reaches the edge of its bitmap", async ({
   page,
 }) => {
   const engine = await engineWith(noteBitmaps);
-  const labels = FONT_IDS.flatMap((fontId) =>
+  const labels: Partial<Label>[] = FONT_IDS.flatMap((fontId) =>
     (["shadow", "outline", "backing"] as const).map((finish) => ({
       text: "jẤ\u0301\u0301\u0301 ฟ้ะ 🎉\ng\u0323\u0323\u0323f",
       fontId,
       finish,
     })),
   );
+  labels.push({ text: "🎉", isEmoji: true, scale: 3 });
   await previewOf(engine, labels);
   const edgeInk = await page.evaluate<number[]>(`[...bitmaps].map((bitmap) => {
     const { width, height } = bitmap;

@@ -1,3 +1,4 @@
+import type { Size } from "@/mix/geometry";
 import { FONTS } from "@/mix/labels/fonts";
 import type { Label } from "@/mix/schema/label";
 import { canvasFont } from "./faces";
@@ -36,8 +37,8 @@ export interface Layout {
   lineHeight: number;
   width: number;
   height: number;
-  /** How far ink, such as a swash or a stacked accent, leaves the box. */
-  overhang: number;
+  /** What the letters cover, with any swash or stacked accent. */
+  ink: Size;
   /** One of these pixels in shorter sides of the frame, at scale 1. */
   unit: number;
 }
@@ -76,16 +77,24 @@ function breakLines(
   );
 }
 
-function overhangOf(pen: Pen, line: Line, lineHeight: number): number {
-  const ink = pen.measureText(line.text);
-  const drop = line.baseline - line.middle;
-  return Math.max(
-    0,
-    ink.actualBoundingBoxLeft,
-    ink.actualBoundingBoxRight - line.width,
-    ink.actualBoundingBoxAscent - drop - lineHeight / 2,
-    ink.actualBoundingBoxDescent + drop - lineHeight / 2,
-  );
+/** The smallest box about the centre that holds all the ink. */
+function inkOf(pen: Pen, lines: Line[]): Size {
+  let [across, down] = [0, 0];
+  for (const { text, left, width, baseline } of lines) {
+    const ink = pen.measureText(text);
+    const right = Math.max(width, ink.actualBoundingBoxRight);
+    across = Math.max(
+      across,
+      Math.max(0, ink.actualBoundingBoxLeft) - left,
+      left + right,
+    );
+    down = Math.max(
+      down,
+      ink.actualBoundingBoxAscent - baseline,
+      ink.actualBoundingBoxDescent + baseline,
+    );
+  }
+  return { width: 2 * across, height: 2 * down };
 }
 
 /** The label's faces must have been loaded. Long text is set smaller to fit. */
@@ -117,9 +126,7 @@ export function layOut(label: Label): Layout {
     lineHeight,
     width: widest + 2 * padding.x,
     height: rows.length * lineHeight + 2 * padding.y,
-    overhang: Math.max(
-      ...lines.map((line) => overhangOf(pen, line, lineHeight)),
-    ),
+    ink: inkOf(pen, lines),
     unit,
   };
 }

@@ -18,8 +18,16 @@ const SHADOWS = {
   emoji: [{ blur: 0.1 * EM, drop: 0.02 * EM, alpha: "59" }],
 };
 
-/** Room for the widest shadow to fade out, and so for an outline too. */
-const MARGIN = 0.46 * EM;
+/** How far each finish reaches past the letters. Empty pixels cost as much as any. */
+const REACH = {
+  shadow: 0.44 * EM,
+  outline: 0.12 * EM,
+  backing: 0,
+  emoji: 0.18 * EM,
+};
+
+/** Clear pixels all round, so that a turned label has smooth edges. */
+const BORDER_PX = 2;
 
 export interface Bitmap {
   image: OffscreenCanvas;
@@ -80,12 +88,16 @@ function draw(pen: Pen, label: Label, layout: Layout): void {
 
 /** `wanted` is the number of the frame's pixels to one of the layout's. */
 export function paint(label: Label, layout: Layout, wanted: number): Bitmap {
-  const bleed = 2 * (MARGIN + layout.overhang);
-  const [width, height] = [layout.width + bleed, layout.height + bleed];
-  const zoom = Math.min(wanted, (MAX_SIDE_PX - 1) / Math.max(width, height));
+  const bleed = 2 * REACH[label.isEmoji ? "emoji" : label.finish];
+  const width = Math.max(layout.width, layout.ink.width + bleed);
+  const height = Math.max(layout.height, layout.ink.height + bleed);
+  const zoom = Math.min(
+    wanted,
+    (MAX_SIDE_PX - 3 * BORDER_PX) / Math.max(width, height),
+  );
   const image = new OffscreenCanvas(
-    Math.ceil(width * zoom),
-    Math.ceil(height * zoom),
+    Math.ceil(width * zoom) + 2 * BORDER_PX,
+    Math.ceil(height * zoom) + 2 * BORDER_PX,
   );
   const pen = image.getContext("2d")!;
   pen.setTransform(zoom, 0, 0, zoom, image.width / 2, image.height / 2);
