@@ -32,6 +32,7 @@ export class Player {
   private readonly sound = new PreviewSound();
   private readonly readAhead = new ReadAhead();
   private turns: Promise<unknown> = Promise.resolve();
+  private drawn = Promise.resolve();
   private turn = new AbortController();
 
   constructor() {
@@ -83,12 +84,9 @@ export class Player {
   }
 
   async still(): Promise<string> {
-    let png = "";
-    while (!png) {
-      if (!this.scene) throw new Fault("missing", "No mix is shown.");
-      await this.refresh(() => (png = this.screen.toPng()));
-    }
-    return png;
+    if (!this.scene) throw new Fault("missing", "No mix is shown.");
+    await this.refresh();
+    return this.screen.toPng();
   }
 
   /** Pauses, and leaves the decoders to `job` for as long as it runs. */
@@ -110,22 +108,28 @@ export class Player {
     this.refresh().catch((error: unknown) => this.fail(error));
   }
 
-  private refresh(onDrawn: () => void = ignore): Promise<void> {
+  /** Resolves once this turn, or the one that overtook it, has drawn. */
+  private refresh(): Promise<void> {
     this.turn.abort();
     this.readAhead.stop();
     this.turn = new AbortController();
     const { signal } = this.turn;
-    const drawn = this.turns.then(async () => {
-      if (signal.aborted) return;
-      await this.drawExactly(signal).catch((error: unknown) => {
-        if (signal.aborted) return;
-        this.halt();
-        throw error;
-      });
-      if (!signal.aborted) onDrawn();
-    });
-    this.turns = drawn.then(() => this.carryOn(signal), ignore);
-    return drawn;
+    const turn = this.turns.then(() => this.takeTurn(signal));
+    this.turns = turn.then(() => this.carryOn(signal), ignore);
+    this.drawn = turn.then((hasDrawn) => (hasDrawn ? undefined : this.drawn));
+    return this.drawn;
+  }
+
+  private async takeTurn(signal: AbortSignal): Promise<boolean> {
+    if (signal.aborted) return false;
+    try {
+      await this.drawExactly(signal);
+      return true;
+    } catch (error) {
+      if (signal.aborted) return false;
+      this.halt();
+      throw error;
+    }
   }
 
   /** Goes on when overtaken, or a finger that scrubs would see nothing. */

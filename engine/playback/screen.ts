@@ -73,7 +73,6 @@ export class Screen {
     this.prepared = null;
   }
 
-  /** Valid straight after a draw. */
   toPng(): string {
     return this.canvas.toDataURL("image/png");
   }

@@ -38,14 +38,13 @@ export class ClipReader implements ShotReader {
   covers({ item, sourceSec }: Shot): boolean {
     if (item.id !== this.first.item.id) return false;
     const place = this.times.indexOf(sourceSec);
-    if (place < this.wanted) return false;
-    return place === this.reached || !this.resting.signal.aborted;
+    if (place === this.reached) return place === this.wanted;
+    return place > this.reached && !this.resting.signal.aborted;
   }
 
   reach({ sourceSec }: Shot): Promise<void> {
-    const place = this.times.indexOf(sourceSec);
-    this.wanted = place;
-    this.decoding = this.decoding.then(() => this.decodeTo(place));
+    this.wanted = this.times.indexOf(sourceSec);
+    this.decoding = this.decoding.then(() => this.catchUp());
     return this.decoding;
   }
 
@@ -64,9 +63,9 @@ export class ClipReader implements ShotReader {
     this.take()?.source.close();
   }
 
-  private async decodeTo(place: number): Promise<void> {
+  private async catchUp(): Promise<void> {
     try {
-      while (this.reached < place) {
+      while (this.reached < this.wanted) {
         const { value: sample } = await this.samples.next();
         if (!sample) throw damaged("clip");
         if (!this.resting.signal.aborted) this.keep(sample);

@@ -9,6 +9,8 @@ import { grantFonts } from "./grantFonts";
 
 export interface RunningEngine extends HostedPage {
   client: EngineClient;
+  /** Resolves if the page dies, after which calls wait for a restart. */
+  lost: Promise<void>;
 }
 
 interface Options {
@@ -24,11 +26,14 @@ export async function startEngine(
 ): Promise<RunningEngine> {
   const client = new EngineClient(files);
   grantFonts(client);
+  let onLost = (): void => {};
+  const lost = new Promise<void>((resolve) => (onLost = resolve));
+  void lost.then(() => client.pageLost());
   const { close } = await host({
     url: pathToFileURL(await buildPage()).href,
     viewport,
     attach: (wire) => client.attach(wire),
-    onLost: () => client.pageLost(),
+    onLost,
   });
-  return { client, close };
+  return { client, lost, close };
 }

@@ -25,12 +25,12 @@ runTool(async (signal) => {
     const movieFile = await create(wanted.out);
     await withEngine(wanted.browser, async (client) => {
       const planned = await planFiles(client, wanted, settings, signal);
-      for (const { file, reason } of planned.skipped)
-        console.error(`Skipped ${file}: ${reason}`);
       if (planFile) await planFile.write(0, planJson(planned));
       if (wanted.stills)
         await writeStills(client, planned, wanted.stills, create);
       await exportTo(client, movieFile, planned, { signal });
+      for (const { file, reason } of planned.skipped)
+        console.error(`Skipped ${file}: ${reason}`);
     });
   });
 });

@@ -30,8 +30,11 @@ export async function withEngine(
   const host = Object.hasOwn(HOSTS, browser) ? HOSTS[browser] : undefined;
   if (!host)
     throw new Error(`--browser must be ${Object.keys(HOSTS).join(" or ")}.`);
-  const { client, close } = await startEngine(host);
-  await work(client).finally(close);
+  const { client, lost, close } = await startEngine(host);
+  const crash = lost.then(() => {
+    throw new Error("The browser stopped before the work was done.");
+  });
+  await Promise.race([work(client), crash]).finally(close);
 }
 
 /** For `catch`: says which file the failure is about. */
