@@ -68,3 +68,25 @@ function addRises(
     before += power[i]! - (i >= span.before ? power[i - span.before]! : 0);
   }
 }
+
+/**
+ * The shift in seconds that best puts all of `times` on attacks. Nearer attacks are preferred:
+ * one at `reach` seconds counts for 0.6, and none is taken from twice as far.
+ */
+export function findAttack(
+  times: number[],
+  attacks: Float32Array,
+  reach: number,
+): { shift: number; strength: number } {
+  const spread = reach * ATTACK_RATE;
+  let best = { shift: 0, strength: 0 };
+  for (let offset = -Math.round(2 * spread); offset <= 2 * spread; offset++) {
+    let sum = 0;
+    for (const time of times)
+      sum += attacks[Math.round(time * ATTACK_RATE) + offset] ?? 0;
+    const strength = sum * Math.exp(-0.5 * (offset / spread) ** 2);
+    if (strength > best.strength)
+      best = { shift: offset / ATTACK_RATE, strength };
+  }
+  return best;
+}

@@ -11,6 +11,8 @@ export type Bar = {
   treble: number;
   /** The mean level of all ranges, which is nearer to what is heard than the power is. */
   loudness: number;
+  /** Half way between `bass` and `loudness`: what a drop raises most. */
+  drive: number;
   /** From 0 to 1: how lively the bar is. */
   energy: number;
 };
@@ -47,9 +49,7 @@ export function measureBars(
   const loudness = againstLoudBars(
     downbeats.map((_, i) => mean(each.map((group) => group[i]!))),
   );
-  const drive = loudness.map(
-    (level, i) => 10 ** ((2 * level + bass[i]!) / 3 / 20),
-  );
+  const drive = loudness.map((level, i) => (level + bass[i]!) / 2);
   const most = Math.max(...drive);
   return downbeats.map((start, i) => ({
     start,
@@ -57,7 +57,8 @@ export function measureBars(
     bass: bass[i]!,
     treble: treble[i]!,
     loudness: loudness[i]!,
-    energy: drive[i]! / most,
+    drive: drive[i]!,
+    energy: 10 ** ((drive[i]! - most) / 20),
   }));
 }
 

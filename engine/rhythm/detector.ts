@@ -1,23 +1,63 @@
-import { mean, quantile } from "./series";
+import { convolve, type Layer } from "./convolve";
+import weights from "./weights.json";
 import type { Work } from "./work";
 
-export type Activations = {
+type Activations = {
   /** For each frame, the chance that a beat falls on it. */
   beat: Float32Array;
   /** For each frame, the log odds that a beat there starts a bar. */
   downbeat: Float32Array;
 };
 
+const FRAMES_AT_ONCE = 1024;
+
+/**
+ * A small network of dilated convolutions, which hears 4.4 s on each side of a frame. It was trained
+ * by tools/train, on synthesised songs alone.
+ */
 export function* detectBeats(channels: Float32Array[]): Work<Activations> {
-  const sum = (rows: number[]): Float32Array =>
-    channels[0]!.map((_, i) => mean(rows.map((row) => channels[row]![i]!)));
-  const rise = sum([
-    16, 16, 17, 17, 18, 19, 20, 21, 22, 23, 24, 25, 26, 28, 30,
-  ]);
-  yield 0.5;
-  const top = quantile(rise, 0.99) + 0.5;
+  const frames = channels[0]!.length;
+  const layers: Layer[] = weights.map((layer) => ({
+    ...layer,
+    weights: Float64Array.from(layer.weights, (weight) => weight * layer.scale),
+  }));
+  let input = interleave(channels);
+  let state = new Float32Array(0);
+  for (const [n, layer] of layers.entries()) {
+    // The middle layers keep the width, and add to the state instead of replacing it.
+    if (state.length !== frames * layer.biases.length)
+      state = new Float32Array(frames * layer.biases.length);
+    for (let from = 0; from < frames; from += FRAMES_AT_ONCE) {
+      convolve(
+        layer,
+        input,
+        state,
+        from,
+        Math.min(frames, from + FRAMES_AT_ONCE),
+      );
+      yield (n + from / frames) / layers.length;
+    }
+    input = rectify(state, input.subarray(0, state.length));
+  }
+  const output = (read: (frame: number) => number): Float32Array =>
+    new Float32Array(frames).map((_, frame) => read(frame));
   return {
-    beat: rise.map((v) => Math.min(1, Math.max(0, v / top))),
-    downbeat: sum([33, 34, 37, 42, 43, 47]).map((v) => v - 1),
+    beat: output((frame) => 1 / (1 + Math.exp(-state[2 * frame]!))),
+    downbeat: output((frame) => state[2 * frame + 1]!),
   };
+}
+
+function interleave(channels: Float32Array[]): Float32Array {
+  const rows = new Float32Array(channels.length * channels[0]!.length);
+  channels.forEach((channel, n) => {
+    for (let frame = 0; frame < channel.length; frame++)
+      rows[frame * channels.length + n] = channel[frame]!;
+  });
+  return rows;
+}
+
+function rectify(values: Float32Array, into: Float32Array): Float32Array {
+  for (let i = 0; i < values.length; i++)
+    into[i] = (values[i]! + Math.abs(values[i]!)) / 2;
+  return into;
 }

@@ -7,20 +7,26 @@ export type Features = {
   timbre: Timbre;
   /** What the beat detector reads: 48 series, each centred near 0 with a spread near 1. */
   channels: Float32Array[];
+  /** The channels that hold the timbre's rises. */
+  onsets: Float32Array[];
+  /** The channels that hold the harmony's changes. */
+  changes: Float32Array[];
 };
 
 export function* measureFeatures(sound: Float32Array): Work<Features> {
   const frames = Math.floor((sound.length * FRAME_RATE) / SAMPLE_RATE) + 1;
   const timbre = yield* stage(0, 0.55, measureTimbre(sound, frames));
   const harmony = yield* stage(0.55, 1, measureHarmony(sound, frames));
+  const onsets = timbre.rise.map((rise) =>
+    rescale(rise, 0.7 / (mean(rise) + 0.05), mean(rise)),
+  );
+  const changes = harmony.map((change) => rescale(change, 2, mean(change)));
   const channels = [
     ...timbre.level.map((level) => rescale(level, 1.5, mean(level))),
-    ...timbre.rise.map((rise) =>
-      rescale(rise, 0.7 / (mean(rise) + 0.05), mean(rise)),
-    ),
-    ...harmony.map((change) => rescale(change, 2, mean(change))),
+    ...onsets,
+    ...changes,
   ];
-  return { timbre, channels };
+  return { timbre, channels, onsets, changes };
 }
 
 function rescale(

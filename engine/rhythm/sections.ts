@@ -1,27 +1,22 @@
 import type { Section } from "@/mix/schema/song";
 import type { Bar } from "./bars";
-import { mean, quantile } from "./series";
+import { FULL_STRENGTH_DB, openingLevel, splitRuns, type Run } from "./runs";
+import { mean } from "./series";
 
-/** Bars from `from` up to but not including `to`. */
-type Run = { from: number; to: number; full: boolean };
-
-/** A bar is thin when its drive is this far under the song's loud bars, in decibels. */
-const THIN_DB = -6;
-/** What a change between thin and full must earn, in decibels summed over bars: a one-bar fill earns less. */
-const SWITCH_COST = 5;
-const CLEAR_DB = 4;
-/** A drop comes in this much stronger than the bars before it, and about as strong as the song gets. */
+/** A drop comes in this many decibels stronger than what led to it; twice that if its bass is short of full strength. */
 const DROP_RISE_DB = 5;
-const DROP_LEVEL_DB = -3;
+/** It is over when the drive stays this far under its start. */
+const DROP_FALL_DB = 2.5;
+/** A thin run is a break when it lies this low or leads to a drop. Otherwise it is a quiet verse. */
+const BREAK_DB = -6.5;
+/** A build-up gains this much in treble and loudness from its first half to its second. */
+const BUILDUP_RISE_DB = 2;
+/** Lengths in bars. */
 const SHORTEST_DROP = 3;
 const LONGEST_DROP = 32;
 const LONGEST_BUILDUP = 8;
-/** A build-up gains this much in treble or loudness. */
-const BUILDUP_RISE_DB = 3;
 
-const drive = (bar: Bar): number => (bar.bass + bar.loudness) / 2;
-
-/** Splits the song into thin and full runs of bars, and names those that stand out. */
+/** Names the stretches of a song that stand out. Ordinary ones are left in no section. */
 export function findSections(bars: Bar[]): Section[] {
   const runs = splitRuns(bars);
   if (runs.length < 2) return [];
@@ -33,87 +28,70 @@ export function findSections(bars: Bar[]): Section[] {
     to > from
       ? [{ kind, start: bars[from]!.start, end: bars[to - 1]!.end }]
       : [];
+  const drops = runs.map(
+    (run, i) => run.full && i > 0 && isDrop(bars, runs[i - 1]!, run),
+  );
   return runs.flatMap((run, i) => {
-    const [before, after] = [runs[i - 1], runs[i + 1]];
+    const { from, to } = run;
     if (run.full)
-      return before && isDrop(bars, before, run)
-        ? section("drop", run.from, Math.min(run.to, run.from + LONGEST_DROP))
-        : [];
-    if (!after) return section("outro", run.from, run.to);
-    const rise = isDrop(bars, run, after) ? buildupStart(bars, run) : run.to;
+      return drops[i] ? section("drop", from, dropEnd(bars, run)) : [];
+    if (to === bars.length) return section("outro", from, to);
+    const rise = drops[i + 1] ? buildupStart(bars, run) : to;
+    if (from > 0 && !drops[i + 1] && meanDrive(bars, from, to) > BREAK_DB)
+      return [];
     return [
-      ...section(before ? "break" : "intro", run.from, rise),
-      ...section("buildup", rise, run.to),
+      ...section(from > 0 ? "break" : "intro", from, rise),
+      ...section("buildup", rise, to),
     ];
   });
 }
 
-/** The best labelling of bars as thin or full, by a two-state Viterbi search. */
-function splitRuns(bars: Bar[]): Run[] {
-  let [thin, full] = [0, 0];
-  const switches = bars.map((bar) => {
-    const switched = {
-      toThin: full - SWITCH_COST > thin,
-      toFull: thin - SWITCH_COST > full,
-    };
-    const evidence = Math.max(
-      -CLEAR_DB,
-      Math.min(CLEAR_DB, drive(bar) - THIN_DB),
-    );
-    [thin, full] = [
-      Math.max(thin, full - SWITCH_COST),
-      Math.max(full, thin - SWITCH_COST) + evidence,
-    ];
-    return switched;
-  });
-  const runs: Run[] = [];
-  for (
-    let from = bars.length - 1, to = bars.length, isFull = full > thin;
-    from >= 0;
-    from--
-  ) {
-    if (from > 0 && !switches[from]![isFull ? "toFull" : "toThin"]) continue;
-    runs.unshift({ from, to, full: isFull });
-    [to, isFull] = [from, !isFull];
-  }
-  return runs;
-}
+const meanDrive = (bars: Bar[], from: number, to: number): number =>
+  mean(bars.slice(from, to).map((bar) => bar.drive));
 
-function isDrop(bars: Bar[], before: Run, run: Run): boolean {
-  const level = quantile(
-    bars.slice(run.from, Math.min(run.to, run.from + 4)).map(drive),
-    0.5,
+function isDrop(bars: Bar[], before: Run, { from, to }: Run): boolean {
+  const level = openingLevel(bars, from, to);
+  const lead = Math.min(
+    ...[2, LONGEST_BUILDUP].map((length) =>
+      meanDrive(bars, Math.max(before.from, from - length), from),
+    ),
   );
-  const lead = mean(
-    bars.slice(Math.max(before.from, run.from - 2), run.from).map(drive),
-  );
-  if (
-    run.to - run.from < SHORTEST_DROP ||
-    level < DROP_LEVEL_DB ||
-    level - lead < DROP_RISE_DB
-  )
+  if (to - from < SHORTEST_DROP || level - lead < DROP_RISE_DB) return false;
+  const isLoud = bars[from]!.loudness >= FULL_STRENGTH_DB;
+  if (level < FULL_STRENGTH_DB && !(isLoud && level - lead >= 2 * DROP_RISE_DB))
     return false;
-  // A band that comes in after a plain intro and plays on is starting a verse.
+  if (before.from > 0 || buildupStart(bars, before) < before.to) return true;
+  // A band that comes in after a plain intro, and plays on, is starting a verse.
   return (
-    before.from > 0 ||
-    buildupStart(bars, before) < before.to ||
-    run.to - run.from <= LONGEST_DROP / 2
+    level > FULL_STRENGTH_DB / 2 &&
+    to - from <= Math.min(LONGEST_DROP, bars.length / 2)
   );
+}
+
+function dropEnd(bars: Bar[], { from, to }: Run): number {
+  const least = openingLevel(bars, from, to) - DROP_FALL_DB;
+  const last = Math.min(to, from + LONGEST_DROP);
+  for (let bar = from + SHORTEST_DROP; bar + SHORTEST_DROP <= last; bar++) {
+    if (
+      bars.slice(bar, bar + SHORTEST_DROP).every(({ drive }) => drive < least)
+    )
+      return bar;
+  }
+  return last;
 }
 
 /** The first bar of the rise that ends the run, or the run's end if it does not rise. */
 function buildupStart(bars: Bar[], { from, to }: Run): number {
+  const brightness = bars.map((bar) => (bar.treble + bar.loudness) / 2);
+  const rise = (start: number, length: number): number =>
+    mean(brightness, start + length / 2, start + length) -
+    mean(brightness, start, start + length / 2);
   for (let length = LONGEST_BUILDUP; length >= 2; length /= 2) {
-    if (to - length < from) continue;
-    const levels = bars
-      .slice(to - length, to)
-      .map((bar) => (bar.treble + bar.loudness) / 2);
-    const rise = (start: number, end: number): number =>
-      mean(levels, (start + end) / 2, end) -
-      mean(levels, start, (start + end) / 2);
-    const startsRising =
-      length < 4 || rise(0, length / 2) > BUILDUP_RISE_DB / 4;
-    if (startsRising && rise(0, length) > BUILDUP_RISE_DB) return to - length;
+    if (to - length < from || rise(to - length, length) < BUILDUP_RISE_DB)
+      continue;
+    const risesEarly =
+      to - length > from && rise(to - length, length / 2) > BUILDUP_RISE_DB / 3;
+    if (length < LONGEST_BUILDUP || risesEarly) return to - length;
   }
   return to;
 }

@@ -1,7 +1,7 @@
 import { FRAME_RATE, mean } from "./series";
 
 /** Cost of a bar that is cut short or runs long. */
-const SLIP_COST = 12;
+const SLIP_COST = 40;
 /** Cost for each beat of counting in threes: most songs are in fours. */
 const WALTZ_COST = 0.1;
 

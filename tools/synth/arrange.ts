@@ -7,6 +7,7 @@ import {
   scalePitch,
   snareRoll,
   strokes,
+  turnAround,
   type Groove,
 } from "./phrases";
 import type { Note } from "./score";
@@ -23,6 +24,13 @@ export type Band = {
 };
 
 const HAND = ["3245 3345 3345 3355", "..5. x.55 ..5. x.55"];
+const KEYS = [
+  "4343 4343 4343 4343",
+  "..8. ..8. ..8. ..8.",
+  "5.5. 5.5. 5.5. 5.5.",
+  "x... .... 3... ....",
+  "x.x. x.x. x.x. x.x.",
+];
 const ARPEGGIOS = [
   "x.x. x.x. x.x. x.x.",
   "xxxx xxxx xxxx xxxx",
@@ -87,7 +95,8 @@ function drumLines(
     .filter(() => dice.chance(0.85));
   const ghost = dice.between(0.25, 1);
   return {
-    kick: play(style.kick),
+    // Drummers are not always clear about which half of the bar is the first.
+    kick: play(dice.chance(0.25) ? style.kick.map(turnAround) : style.kick),
     snare: [
       ...play(style.snare).map((note) =>
         note.start % 1 ? { ...note, force: ghost } : note,
@@ -157,9 +166,11 @@ function pitchedLines(
     length: (changes[i + 1]?.start ?? bars * meter) - note.start,
   }));
   return {
-    bass: play(style.bass, riff, dice.pick([4, 4, 1, 0.5])).map(
-      place(Math.round(dice.between(27, 36))),
-    ),
+    bass: play(
+      dice.chance(0.15) ? [...KEYS, ...style.bass.map(turnAround)] : style.bass,
+      riff,
+      dice.pick([4, 4, 1, 0.5]),
+    ).map(place(Math.round(dice.between(27, 36)))),
     chords: powerChords
       ? chords.map(place(38))
       : triads(
@@ -167,6 +178,11 @@ function pitchedLines(
           Math.round(dice.between(48, 64)),
           style.live ? dice.between(0, 0.015) : 0,
         ),
+    keys: triads(
+      play([...KEYS, ...style.chords], riff, dice.pick([4, 1, 0.3])),
+      Math.round(dice.between(50, 70)),
+      0,
+    ),
     pad: triads(pads, Math.round(dice.between(50, 66)), 0),
     arpeggio: play(
       ARPEGGIOS,

@@ -34,17 +34,27 @@ function scatter(
 const SOURCES = {
   noise: () => [],
   speech: (seconds, dice) => {
-    const pitch = dice.between(42, 57);
-    const pause = (): number => (dice.chance(0.15) ? dice.scale(0.1, 0.8) : 0);
+    const [pitch, syllable] = [dice.between(42, 57), dice.scale(0.12, 0.22)];
+    const pause = (): number =>
+      dice.chance(0.07)
+        ? dice.scale(0.1, 0.8)
+        : dice.chance(0.4)
+          ? dice.between(0.03, 0.1)
+          : 0;
+    const notes = scatter(
+      seconds,
+      dice,
+      () => syllable * dice.scale(0.5, 1.7),
+      pause,
+      [pitch, pitch + 5],
+    );
+    const bursts = notes.filter(() => dice.chance(0.3));
     return [
+      { voice: singer, level: 0, reverb: dice.scale(0.002, 0.1), notes },
       {
-        voice: singer,
-        level: 0,
-        reverb: 0.05,
-        notes: scatter(seconds, dice, () => dice.scale(0.08, 0.33), pause, [
-          pitch,
-          pitch + 6,
-        ]),
+        voice: drumVoice(randomKit(dice).hat),
+        level: dice.between(-25, -10),
+        notes: bursts,
       },
     ];
   },

@@ -1,13 +1,14 @@
 import type { Section } from "@/mix/schema/song";
 import type { Dice } from "./dice";
 
-export const LAYERS = [
+const LAYERS = [
   "kick",
   "snare",
   "hat",
   "hand",
   "bass",
   "chords",
+  "keys",
   "pad",
   "arpeggio",
   "melody",
@@ -21,6 +22,7 @@ export type Part = {
   layers: readonly Layer[];
 };
 
+const DRUMS: Layer[] = ["kick", "snare", "hat"];
 const VERSE: Layer[] = ["kick", "snare", "hat", "bass", "chords", "melody"];
 const SPARSE: Layer[] = ["pad", "arpeggio", "melody"];
 const BUILDUP: Part = {
@@ -52,8 +54,9 @@ export const FORMS = {
 
 /** At least `bars` bars of parts in which any layer may be missing. */
 export function randomForm(bars: number, dice: Dice): Part[] {
+  const core = dice.chance(0.07) ? DRUMS : VERSE;
   const band = LAYERS.filter((layer) =>
-    dice.chance(VERSE.includes(layer) ? 0.9 : 0.4),
+    dice.chance(core.includes(layer) ? 0.9 : core === VERSE ? 0.45 : 0.05),
   );
   const parts: Part[] = [];
   for (let left = bars; left > 0; left -= parts.at(-1)!.bars) {
@@ -64,7 +67,7 @@ export function randomForm(bars: number, dice: Dice): Part[] {
         ? BUILDUP
         : {
             bars: dice.pick([4, 8, 8, 8, 16]),
-            layers: layers.length > 1 ? layers : VERSE,
+            layers: layers.length > 1 ? layers : core,
           },
     );
   }

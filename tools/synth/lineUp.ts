@@ -17,7 +17,7 @@ export function randomLineUp(
   const kit = randomKit(dice);
   const looseness = style.live ? dice.scale(0.004, 0.02) : 0;
   const pump = !style.live && dice.chance(0.25) ? dice.between(0.4, 0.9) : 0;
-  const drumLevel = style.live ? dice.between(-11, 2) : dice.between(-4, 3);
+  const drumLevel = style.live ? dice.between(-11, 2) : dice.between(-8, 3);
   const player = (voice: Voice, level: number, reverb: number): Player => ({
     voice,
     level: level + 3 * (dice.noise() + dice.noise()),
@@ -45,6 +45,7 @@ export function randomLineUp(
     riser: player(riser, -10, 0.3),
     bass: tone("bass", -4, 0.02),
     chords: tone(chordPatch, chordPatch === "fuzz" ? -6 : -12, 0.25),
+    keys: tone(dice.pick(["pluck", "pluck", "organ"]), -14, 0.3),
     pad: tone("pad", -17, 0.4),
     arpeggio: { ...tone("pluck", -12, 0.3), echo: echo() },
     melody: dice.chance(0.7)

@@ -2,7 +2,6 @@ import type { Dice } from "./dice";
 import type { Note } from "./score";
 import type { Patterns } from "./styles";
 
-const STEP = 0.25;
 const MAJOR = [0, 2, 4, 5, 7, 9, 11];
 
 /** The pitch of a degree of the major scale on `key`. Degree 7 is the octave. */
@@ -13,14 +12,17 @@ export const scalePitch = (key: number, degree: number): number =>
 export const inOctave = (pitch: number, lowest: number): number =>
   lowest + ((((pitch - lowest) % 12) + 12) % 12);
 
-const cells = (pattern: string): string[] => [...pattern.replaceAll(" ", "")];
-
 /** The notes of one bar of a pattern, each held until the next. Pitches are left at 0. */
-export function rollBar(pattern: string, meter: number, dice: Dice): Note[] {
-  const starts = cells(pattern)
-    .slice(0, meter / STEP)
-    .flatMap((cell, step) =>
-      cell === "x" || dice.chance(Number(cell) / 10) ? [step * STEP] : [],
+function rollBar(pattern: string, meter: number, dice: Dice): Note[] {
+  const starts = pattern
+    .split(" ")
+    .slice(0, meter)
+    .flatMap((cells, beat) =>
+      [...cells].flatMap((cell, step) =>
+        cell === "x" || dice.chance(Number(cell) / 10)
+          ? [beat + step / cells.length]
+          : [],
+      ),
     );
   return starts.map((start, i) => ({
     start,
@@ -46,7 +48,7 @@ export function loop(
   dice: Dice,
 ): Note[] {
   const pattern = dice.pick(patterns);
-  const accent = dice.pick([1, dice.between(0.45, 1), dice.between(0.6, 1.25)]);
+  const accent = dice.pick([1, dice.between(0.45, 1), dice.between(0.6, 1.5)]);
   const weight = ({ start }: Note): number =>
     start % 1 === 0
       ? 1
@@ -64,6 +66,14 @@ export function loop(
       bar * meter,
     ),
   ).flat();
+}
+
+/** The same pattern, started from the middle of its bar. */
+export function turnAround(pattern: string): string {
+  const beats = pattern.split(" ");
+  return beats.length === 4
+    ? [...beats.slice(2), ...beats.slice(0, 2)].join(" ")
+    : pattern;
 }
 
 export const delay = (notes: Note[], beats: number): Note[] =>

@@ -1,7 +1,7 @@
 import type { PatchName } from "./tones";
 
 /**
- * One bar, in sixteenths, with a space between beats. "x" always sounds, "." never does, and a
+ * One bar, in sixteenths or triplets, with a space between beats. "x" always sounds, "." never does, and a
  * digit sounds in that many songs out of ten. A list offers a choice.
  */
 export type Patterns = string[];
@@ -61,11 +61,19 @@ export const STYLES = {
   },
   trance: {
     ...DANCE,
-    bpm: [128, 185],
+    bpm: [128, 195],
     snare: [BACKBEAT, QUARTERS, NONE],
     hat: [OFFBEATS, OFFBEATS, SIXTEENTHS],
     bass: [OFFBEATS, OFFBEATS, ".6xx .6xx .6xx .6xx", EIGHTHS],
     chords: [TRESILLO, OFFBEATS, SIXTEENTHS, WHOLE],
+  },
+  techno: {
+    ...DANCE,
+    bpm: [66, 185],
+    snare: [BACKBEAT, BACKBEAT, NONE],
+    hat: [OFFBEATS, OFFBEATS, NONE],
+    bass: [OFFBEATS, SYNCOPATED, WHOLE],
+    chords: [OFFBEATS, SYNCOPATED, NONE],
   },
   electro: {
     ...DANCE,
@@ -78,7 +86,7 @@ export const STYLES = {
   },
   drumAndBass: {
     ...DANCE,
-    bpm: [155, 195],
+    bpm: [158, 205],
     kick: ["x.2. ..1. 1.x1 ....", ROCK_KICK],
     snare: [BACKBEAT, GHOSTED],
     hat: [EIGHTHS, "x2x3 x2x4 x4x2 x2x3"],
@@ -87,7 +95,7 @@ export const STYLES = {
   },
   trap: {
     ...DANCE,
-    bpm: [128, 160],
+    bpm: [130, 152],
     kick: ["x..1 2.4. ..2. 3.3."],
     snare: [HALF_TIME],
     hat: [EIGHTHS, "x1x2 x1x3 x1x2 x3x4"],
@@ -131,6 +139,25 @@ export const STYLES = {
     hat: [EIGHTHS, EIGHTHS, SIXTEENTHS],
     bass: [WHOLE, PUSHED, ROCK_KICK],
     chords: [QUARTERS, EIGHTHS, WHOLE, "x.62 x.76 8572 x.76"],
+  },
+  soul: {
+    ...BAND,
+    bpm: [66, 104],
+    swing: [0.25, 0.25],
+    kick: [ROCK_KICK, BROKEN],
+    hat: [EIGHTHS, EIGHTHS, SIXTEENTHS],
+    bass: [BROKEN, SYNCOPATED, ROCK_KICK],
+    chords: [WHOLE, SYNCOPATED, SIXTEENTHS, "x.62 x.76 8572 x.76"],
+    patches: ["pluck", "organ", "fuzz"],
+  },
+  slowBlues: {
+    ...BAND,
+    bpm: [56, 100],
+    kick: ["x.1 ..5 x.1 ..4"],
+    snare: [BACKBEAT],
+    hat: ["xxx xxx xxx xxx", "x.x x.x x.x x.x"],
+    bass: ["x.3 6.6 x.3 6.6"],
+    chords: ["xxx xxx xxx xxx", "x.7 x.7 x.7 x.7", BACKBEAT],
   },
   disco: {
     ...BAND,
