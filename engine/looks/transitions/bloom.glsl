@@ -8,5 +8,5 @@ vec3 soften(vec2 uv) {
 vec3 look(vec2 uv) {
   vec3 light = hazy(uv);
   light = vec3(0.1 + 0.82 * light.x, light.yz + hue(0.1, 0.04, 0.0));
-  return lighten(either(uv, uv, handover(0.12)), swell(progress) * light);
+  return lighten(either(uv, uv, handover(0.08)), swell(progress) * light);
 }

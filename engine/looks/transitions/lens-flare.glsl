@@ -20,5 +20,5 @@ vec3 soften(vec2 uv) {
 }
 
 vec3 look(vec2 uv) {
-  return lighten(either(uv, uv, handover(0.12)), softened(uv));
+  return lighten(either(uv, uv, handover(0.08)), softened(uv));
 }
