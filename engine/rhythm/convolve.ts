@@ -60,7 +60,7 @@ function gather(
   }
 }
 
-/** Two outputs of four frames at a time: eight sums stay in registers, which is three times as fast as one. */
+/** Two outputs of four frames at a time: the eight sums stay in registers and do not wait on each other. */
 function multiply(
   weights: Float64Array,
   patch: Float64Array,
