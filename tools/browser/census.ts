@@ -31,14 +31,23 @@ export async function takeCensus(page: Page): Promise<() => Promise<Census>> {
 function countInPage(): void {
   let frames: VideoFrame[] = [];
   const bitmaps: ImageBitmap[] = [];
-  const decoders: VideoDecoder[] = [];
-  const encoders: VideoEncoder[] = [];
+  const decoders = new Set<VideoDecoder>();
+  const encoders = new Set<VideoEncoder>();
   const workers = new Set<Worker>();
   const textures = new Map<WebGLTexture, WebGL2RenderingContext>();
-  const most = { mostDecoders: 0, mostBitmaps: 0 };
+  const totals = { mostDecoders: 0, mostBitmaps: 0, decodersEver: 0 };
 
-  const open = (codecs: { state: string }[]): number =>
-    codecs.filter(({ state }) => state !== "closed").length;
+  /** Lets go of what is closed, so that the census itself keeps nothing alive. */
+  const open = (codecs: Set<{ state: string }>): number => {
+    for (const codec of codecs)
+      if (codec.state === "closed") codecs.delete(codec);
+    return codecs.size;
+  };
+  const liveTextures = (): number => {
+    for (const [texture, context] of textures)
+      if (context.isContextLost()) textures.delete(texture);
+    return textures.size;
+  };
   const openBitmaps = (): number => bitmaps.filter(({ width }) => width).length;
   const openFrames = (): VideoFrame[] => frames.filter((f) => f.codedWidth);
   const note = (frame: VideoFrame): VideoFrame => {
@@ -56,19 +65,20 @@ function countInPage(): void {
   window.VideoDecoder = class extends VideoDecoder {
     constructor({ output, error }: VideoDecoderInit) {
       super({ output: (frame) => output(note(frame)), error });
-      decoders.push(this);
-      most.mostDecoders = Math.max(most.mostDecoders, open(decoders));
+      decoders.add(this);
+      totals.decodersEver++;
+      totals.mostDecoders = Math.max(totals.mostDecoders, open(decoders));
     }
   };
   window.VideoEncoder = class extends VideoEncoder {
     constructor(init: VideoEncoderInit) {
       super(init);
-      encoders.push(this);
+      encoders.add(this);
     }
   };
   const noteBitmap = (bitmap: unknown): void => {
     if (bitmap instanceof ImageBitmap) bitmaps.push(bitmap);
-    most.mostBitmaps = Math.max(most.mostBitmaps, openBitmaps());
+    totals.mostBitmaps = Math.max(totals.mostBitmaps, openBitmaps());
   };
   window.createImageBitmap = new Proxy(createImageBitmap, {
     async apply(real, _, args) {
@@ -106,9 +116,8 @@ function countInPage(): void {
     decoders: open(decoders),
     encoders: open(encoders),
     workers: workers.size,
-    textures: [...textures.values()].filter((c) => !c.isContextLost()).length,
-    decodersEver: decoders.length,
-    ...most,
+    textures: liveTextures(),
+    ...totals,
   });
   Object.assign(window, { census });
 }
