@@ -21,7 +21,7 @@ const EMOJI_LEADING = 1.2;
 
 export type Pen = OffscreenCanvasRenderingContext2D;
 
-export interface Line {
+interface Line {
   text: string;
   direction: CanvasDirection;
   left: number;

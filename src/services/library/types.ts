@@ -8,7 +8,7 @@ export interface LibraryAsset {
   durationSec: number;
 }
 
-export interface LibraryPage {
+interface LibraryPage {
   assets: LibraryAsset[];
   hasMore: boolean;
 }
