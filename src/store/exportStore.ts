@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { asFault, Fault } from "@/mix/fault";
 import { labelsForTier } from "@/mix/labels/ranges";
+import { tierBreach } from "@/mix/tierBreach";
 import { exportFileName } from "@/mix/wording";
 import { exportMix } from "@/services/engine/exportMix";
 import { files } from "@/services/files/files";
@@ -30,6 +31,12 @@ let current = new AbortController();
 async function exportOpenMix(transfer: Transfer): Promise<ExportedFile> {
   const { scene } = useSceneStore.getState();
   if (!scene) throw new Fault("missing", "This mix has nothing to show yet.");
+  const breach = tierBreach(scene, currentTier());
+  if (breach)
+    throw new Fault(
+      "too-large",
+      `This mix ${breach}, which your tier does not allow. Restore your purchase in Settings, or change the mix.`,
+    );
   const { mix, editProject } = useMixStore.getState();
   const fileName = exportFileName(mix.project.name);
   const labels = labelsForTier(mix.labels, currentTier());
