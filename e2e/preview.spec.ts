@@ -48,6 +48,9 @@ test("the preview plays, scrubs, stops at its end and is the export", async ({
   await page.mouse.up();
   await expect.poll(() => frameShown(page)).toBe(60);
 
+  await page.getByRole("tab", { name: "Music" }).press("Space");
+  await expect(page.getByRole("tabpanel", { name: "Music" })).toBeVisible();
+
   await button(page, "Shuffle").click();
   const exported = framesOf(await exportMix(page));
   await expect(page.locator("video[controls]")).toHaveJSProperty(

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { TARGET } from "@/theme/theme";
+import { spacePress } from "./spacePress";
 
 interface TappableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +18,7 @@ export function Tappable({ style, ...props }: TappableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...spacePress(props)}
       {...props}
       style={({ pressed }) => [
         styles.target,
