@@ -83,8 +83,7 @@ test("twenty short cuts from sparse key frames play on, with three decoders", as
   const cuts = seen.map(
     ({ frame }) => describeFrame(mix.scene, frame).shots[0]!.cut.index,
   );
-  // A starved machine may drop a whole cut to stay with the sound.
-  expect(new Set(cuts).size).toBeGreaterThan(15);
+  expect(new Set(cuts).size).toBe(20);
   expect(cuts).toEqual(cuts.toSorted((a, b) => a - b));
   expect(seen.at(-1)).toEqual({ frame: 299, status: "paused" });
   expect((await engine.census()).mostDecoders).toBeLessThanOrEqual(3);
