@@ -12,7 +12,7 @@ const FLAGS = [
 
 /**
  * WebGL through the system's driver. Without a GPU that is Mesa's llvmpipe,
- * which needs a third of the time of Chromium's own SwiftShader. Where there is
+ * which needs less processor time than Chromium's SwiftShader. Where there is
  * no driver, or `SWIFTSHADER` is set, Chromium uses its own.
  */
 const SYSTEM_GL = [
